@@ -1,0 +1,38 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join, relative } from 'node:path';
+import * as z from 'zod';
+
+import { LOCALES } from '../../src/catalog';
+
+const EVALS_DIRECTORY = join(__dirname, '../../evals');
+
+const querySchema = z.object({
+  locale: z.enum(LOCALES.map(locale => locale.code)),
+  query: z.string(),
+  kind: z.string().default('keywords'),
+  /** The acceptable situations, as ids without the language prefix. */
+  expected: z.array(z.string()).default([]),
+});
+
+export type LabeledQuery = z.infer<typeof querySchema>;
+
+/** Lists the `.jsonl` files directly inside `evals/<subdirectory>`. */
+export function listQueryFiles(subdirectory = ''): string[] {
+  const directory = join(EVALS_DIRECTORY, subdirectory);
+  return readdirSync(directory)
+    .filter(name => name.endsWith('.jsonl'))
+    .map(name => relative(process.cwd(), join(directory, name)));
+}
+
+export function readQueries(path: string): LabeledQuery[] {
+  const lines = new TextDecoder().decode(readFileSync(path)).split('\n');
+  return lines.flatMap((line, index) => {
+    if (line.trim() === '') return [];
+    try {
+      return [querySchema.parse(JSON.parse(line))];
+    } catch (error) {
+      const reason = error instanceof z.ZodError ? z.prettifyError(error) : String(error);
+      throw new Error(`${path}:${index + 1}: ${reason}`, { cause: error });
+    }
+  });
+}

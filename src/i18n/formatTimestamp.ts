@@ -1,0 +1,37 @@
+import { DateTime } from 'luxon';
+
+import type { Translate } from './loadTranslate';
+
+/** `Intl` reads bare `en` as American, `es` as European and `pt` as Brazilian; the app does not. */
+const DATE_LOCALES: Record<string, string> = { en: 'en-GB', es: 'es-419', pt: 'pt-PT' };
+
+export interface DayContext {
+  localeCode: string;
+  translate: Translate;
+  now: Date;
+}
+
+function parseTimestamp(timestamp: string, localeCode: string): DateTime {
+  return DateTime.fromISO(timestamp, { locale: DATE_LOCALES[localeCode] ?? localeCode });
+}
+
+export function formatTime(timestamp: string, localeCode: string): string {
+  return parseTimestamp(timestamp, localeCode).toLocaleString(DateTime.TIME_SIMPLE);
+}
+
+/** Avoids `toRelativeCalendar`, which is English-only without `Intl.RelativeTimeFormat`. */
+export function formatDay(timestamp: string, { localeCode, translate, now }: DayContext): string {
+  const date = parseTimestamp(timestamp, localeCode);
+  const today = DateTime.fromJSDate(now);
+  if (date.hasSame(today, 'day')) return translate('common.today');
+  if (date.hasSame(today.minus({ days: 1 }), 'day')) return translate('common.yesterday');
+  return date.toLocaleString({
+    day: 'numeric',
+    month: 'short',
+    year: date.year === today.year ? undefined : 'numeric',
+  });
+}
+
+export function isSameDay(timestamp: string, otherTimestamp: string): boolean {
+  return new Date(timestamp).toDateString() === new Date(otherTimestamp).toDateString();
+}

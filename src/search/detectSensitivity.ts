@@ -1,0 +1,73 @@
+import type { LocaleContent } from '../types';
+import type { LanguageRules } from './languageRules';
+import { normalizeTexts, splitWords } from './normalizeText';
+import { createPhraseNode, insertPhrase, type PhraseNode } from './phraseTrie';
+
+/** `crisis` is `sensitive` and also shows the line about getting help. */
+export type Sensitivity = 'none' | 'sensitive' | 'crisis';
+
+type TermKind = 'sensitive' | 'crisis' | 'exception';
+
+export type TermTrie = PhraseNode<TermKind>;
+
+interface TermSpan {
+  kind: TermKind;
+  start: number;
+  end: number;
+}
+
+/** Terms match whole words, or any run of characters in an unspaced language. */
+function splitUnits(normalizedText: string, rules: LanguageRules): string[] {
+  return rules.isUnspaced ? (normalizedText.match(/[a-z]+|\S/g) ?? []) : splitWords(normalizedText);
+}
+
+export function buildTermTrie(content: LocaleContent, rules: LanguageRules): TermTrie {
+  const trie = createPhraseNode<TermKind>();
+  const insertTerms = (terms: string[], kind: TermKind): void => {
+    for (const term of normalizeTexts(terms, rules)) {
+      insertPhrase(trie, splitUnits(term, rules)).values.push(kind);
+    }
+  };
+  insertTerms(content.sensitiveTerms, 'sensitive');
+  insertTerms(content.crisisTerms, 'crisis');
+  insertTerms(content.sensitiveExceptions, 'exception');
+  return trie;
+}
+
+function findChild(
+  node: TermTrie,
+  unit: string | undefined,
+  rules: LanguageRules
+): TermTrie | undefined {
+  if (unit === undefined) return undefined;
+  return (
+    node.children?.get(unit) ?? (rules.stripClitic && node.children?.get(rules.stripClitic(unit)))
+  );
+}
+
+function findTermSpans(trie: TermTrie, units: string[], rules: LanguageRules): TermSpan[] {
+  const spans: TermSpan[] = [];
+  for (let start = 0; start < units.length; start++) {
+    let node = findChild(trie, units[start], rules);
+    for (let end = start + 1; node; end++) {
+      for (const kind of node.values) spans.push({ kind, start, end });
+      node = findChild(node, units[end], rules);
+    }
+  }
+  return spans;
+}
+
+/** Classifies a query by its terms. A term inside an exception ("phone died") does not count. */
+export function detectSensitivity(
+  trie: TermTrie,
+  normalizedQuery: string,
+  rules: LanguageRules
+): Sensitivity {
+  const spans = findTermSpans(trie, splitUnits(normalizedQuery, rules), rules);
+  const exceptions = spans.filter(span => span.kind === 'exception');
+  const terms = spans.filter(
+    span => !exceptions.some(({ start, end }) => start <= span.start && span.end <= end)
+  );
+  if (terms.some(term => term.kind === 'crisis')) return 'crisis';
+  return terms.length > 0 ? 'sensitive' : 'none';
+}

@@ -1,0 +1,22 @@
+export { CATEGORY_IDS, MATCH_TYPES, REPLY_TONES, TONES } from './content';
+export type {
+  Category,
+  CategoryId,
+  LocaleContent,
+  MatchType,
+  Reply,
+  ReplySnapshot,
+  ReplyTone,
+  Situation,
+  Tone,
+} from './content';
+export type {
+  AppDependencies,
+  Clipboard,
+  LayoutDirection,
+  LocaleContentLoader,
+  ShareSheet,
+  StorageKey,
+  UserStore,
+} from './dependencies';
+export type { DeviceLocale, LanguageCode, Locale, LocaleCode, TextDirection } from './locale';
