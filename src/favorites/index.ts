@@ -1,0 +1,8 @@
+export {
+  createFavorite,
+  findFavorite,
+  insertFavorite,
+  MAX_FAVORITE_COUNT,
+  type ReplyIdentity,
+} from './favoriteRecords';
+export { filterFavorites, listFavoriteLanguages } from './filterFavorites';

@@ -1,0 +1,1 @@
+export { createNativeDependencies } from './createNativeDependencies';
