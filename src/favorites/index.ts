@@ -5,4 +5,4 @@ export {
   MAX_FAVORITE_COUNT,
   type ReplyIdentity,
 } from './favoriteRecords';
-export { filterFavorites, listFavoriteLanguages } from './filterFavorites';
+export { filterFavorites, listFavoriteLanguages, type FavoriteFilter } from './filterFavorites';

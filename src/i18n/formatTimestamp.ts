@@ -8,7 +8,8 @@ const DATE_LOCALES: Record<string, string> = { en: 'en-GB', es: 'es-419', pt: 'p
 export interface DayContext {
   localeCode: string;
   translate: Translate;
-  now: Date;
+  /** A timestamp within the current day. */
+  today: string;
 }
 
 function parseTimestamp(timestamp: string, localeCode: string): DateTime {
@@ -20,15 +21,15 @@ export function formatTime(timestamp: string, localeCode: string): string {
 }
 
 /** Avoids `toRelativeCalendar`, which is English-only without `Intl.RelativeTimeFormat`. */
-export function formatDay(timestamp: string, { localeCode, translate, now }: DayContext): string {
+export function formatDay(timestamp: string, { localeCode, translate, today }: DayContext): string {
   const date = parseTimestamp(timestamp, localeCode);
-  const today = DateTime.fromJSDate(now);
-  if (date.hasSame(today, 'day')) return translate('common.today');
-  if (date.hasSame(today.minus({ days: 1 }), 'day')) return translate('common.yesterday');
+  const now = DateTime.fromISO(today);
+  if (date.hasSame(now, 'day')) return translate('common.today');
+  if (date.hasSame(now.minus({ days: 1 }), 'day')) return translate('common.yesterday');
   return date.toLocaleString({
     day: 'numeric',
     month: 'short',
-    year: date.year === today.year ? undefined : 'numeric',
+    year: date.year === now.year ? undefined : 'numeric',
   });
 }
 

@@ -86,6 +86,13 @@ export interface ToastSlice {
   dismissToast(): void;
 }
 
+export interface ClockSlice {
+  /** A timestamp within the current day. "Today" and "Yesterday" are relative to it. */
+  today: string;
+  /** Moves `today` on after midnight. The app can stay in memory for days. */
+  refreshToday(): void;
+}
+
 export type AppState = LaunchSlice &
   UserDataSlice &
   LocaleSlice &
@@ -94,7 +101,7 @@ export type AppState = LaunchSlice &
   FavoritesSlice &
   SharingSlice &
   ToastSlice &
-  Pick<AppDependencies, 'getCurrentTime'>;
+  ClockSlice;
 
 export interface SliceContext {
   set: StoreApi<AppState>['setState'];

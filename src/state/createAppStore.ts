@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AppDependencies } from '../types';
 import type { AppState } from './appState';
+import { createClockSlice } from './clockSlice';
 import { createDrawSlice } from './drawSlice';
 import { createFavoritesSlice } from './favoritesSlice';
 import { createHistorySlice } from './historySlice';
@@ -25,7 +26,7 @@ export function createAppStore(dependencies: AppDependencies): AppStore {
       ...createFavoritesSlice(context),
       ...createSharingSlice(context),
       ...createToastSlice(context),
-      getCurrentTime: dependencies.getCurrentTime,
+      ...createClockSlice(context),
     };
   });
 }

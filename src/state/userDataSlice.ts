@@ -27,6 +27,7 @@ export function createUserDataSlice({ set, get, dependencies }: SliceContext): U
           get().showToast({ kind: 'saveFailed' });
           return false;
         }
+        get().refreshToday();
         set({ [key]: value });
         return true;
       }),

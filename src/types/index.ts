@@ -20,3 +20,4 @@ export type {
   UserStore,
 } from './dependencies';
 export type { DeviceLocale, LanguageCode, Locale, LocaleCode, TextDirection } from './locale';
+export type { FindStackParams, RootStackParams, TabParams } from './navigation';

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radius, spacing, StrokeIcon, ThemedText, TouchTarget, useTheme } from '../design';
+import { useAppStore, useTranslate } from '../state';
+
+interface CopyButtonProps {
+  text: string;
+  /** The one-based index that distinguishes this button for a screen reader. */
+  number: number;
+}
+
+export function CopyButton({ text, number }: CopyButtonProps): ReactNode {
+  const { colors } = useTheme();
+  const translate = useTranslate();
+  const copyText = useAppStore(state => state.copyText);
+  return (
+    <TouchTarget
+      label={translate('reply.copyLabel', { number })}
+      onPress={() => copyText(text)}
+      style={styles.target}
+    >
+      <View style={[styles.button, { backgroundColor: colors.surfaceMuted }]}>
+        <StrokeIcon color="text" name="copy" size={16} />
+        <ThemedText variant="label">{translate('reply.copy')}</ThemedText>
+      </View>
+    </TouchTarget>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    alignItems: 'center',
+    borderRadius: radius.sm,
+    flexDirection: 'row',
+    gap: 6,
+    minHeight: 40,
+    paddingHorizontal: spacing.md,
+  },
+  target: { flexShrink: 1 },
+});

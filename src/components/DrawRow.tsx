@@ -1,0 +1,112 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import {
+  LocaleScope,
+  spacing,
+  STANDARD_TIMING,
+  StrokeIcon,
+  Surface,
+  TextButton,
+  ThemedText,
+  TouchTarget,
+} from '../design';
+import { formatTime } from '../i18n';
+import { useAppStore, useTranslate } from '../state';
+import type { Draw } from '../storage';
+import { ReplyCardList } from './ReplyCardList';
+
+interface DrawRowProps {
+  draw: Draw;
+  isExpanded: boolean;
+  onToggle: (drawId: string) => void;
+}
+
+function ExpandChevron({ isExpanded }: { isExpanded: boolean }): ReactNode {
+  const rotationStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: withTiming(isExpanded ? '180deg' : '0deg', STANDARD_TIMING) }],
+  }));
+  return (
+    <Animated.View style={rotationStyle}>
+      <StrokeIcon name="expand" />
+    </Animated.View>
+  );
+}
+
+export const DrawRow = memo(function DrawRow({
+  draw,
+  isExpanded,
+  onToggle,
+}: DrawRowProps): ReactNode {
+  const translate = useTranslate();
+  const localeCode = useAppStore(state => state.locale.code);
+  const deleteDraw = useAppStore(state => state.deleteDraw);
+
+  const situationTitle = draw.situationTitleSnapshot ?? translate('results.general');
+  const title =
+    draw.query === null ? situationTitle : translate('common.quoted', { text: draw.query });
+  const details = [
+    ...(draw.query === null ? [] : [situationTitle]),
+    translate(`tone.${draw.tone}`),
+    formatTime(draw.createdAt, localeCode),
+  ];
+
+  return (
+    <Surface>
+      <TouchTarget
+        aria-expanded={isExpanded}
+        label={[title, ...details].join(', ')}
+        onPress={() => onToggle(draw.id)}
+        style={styles.summary}
+      >
+        <View style={styles.titleRow}>
+          <View style={styles.titles}>
+            <ThemedText variant="section">{title}</ThemedText>
+            {/* Separate texts keep their order when their directions differ. */}
+            <View style={styles.details}>
+              {details.map((detail, index) => (
+                <ThemedText color="textMuted" key={index} variant="caption">
+                  {index < details.length - 1 ? `${detail}\u00a0·` : detail}
+                </ThemedText>
+              ))}
+            </View>
+          </View>
+          <ExpandChevron isExpanded={isExpanded} />
+        </View>
+        {!isExpanded && (
+          <LocaleScope localeCode={draw.locale} style={styles.previews}>
+            {draw.textSnapshots.map((text, index) => (
+              <ThemedText color="textMuted" key={index} numberOfLines={1} variant="caption">
+                {text}
+              </ThemedText>
+            ))}
+          </LocaleScope>
+        )}
+      </TouchTarget>
+      {isExpanded && (
+        <View style={styles.cards}>
+          <ReplyCardList color="background" draw={draw} />
+          <View style={styles.deleteRow}>
+            <TextButton
+              color="danger"
+              icon="delete"
+              label={translate('recent.deleteDraw')}
+              onPress={() => deleteDraw(draw.id)}
+            />
+          </View>
+        </View>
+      )}
+    </Surface>
+  );
+});
+
+const styles = StyleSheet.create({
+  cards: { gap: spacing.sm, paddingHorizontal: spacing.sm },
+  deleteRow: { alignItems: 'center', marginTop: -spacing.sm },
+  details: { columnGap: spacing.xs, flexDirection: 'row', flexWrap: 'wrap' },
+  previews: { gap: 2 },
+  summary: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: 14 },
+  titleRow: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
+  titles: { flex: 1, gap: 2 },
+});

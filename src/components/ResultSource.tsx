@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+
+import { StrokeIcon, ThemedText } from '../design';
+import { selectCatalog, useAppStore, useTranslate, type DrawResult } from '../state';
+import { CATEGORY_COLORS } from './categoryColors';
+
+/** Says where a draw came from: its category, or else the query that matched nothing. */
+export function ResultSource({ result: { draw, match } }: { result: DrawResult }): ReactNode {
+  const translate = useTranslate();
+  const category = useAppStore(selectCatalog).categories.find(
+    ({ id }) => id === match.situation?.categoryId
+  );
+
+  if (category) {
+    const color = CATEGORY_COLORS[category.id];
+    return (
+      <>
+        <StrokeIcon color={color} name={category.id} size={16} />
+        <ThemedText color={color} maxFontSizeMultiplier={1.4} variant="label">
+          {category.title}
+        </ThemedText>
+      </>
+    );
+  }
+  if (draw.query === null) return null;
+  return (
+    <ThemedText color="textMuted" numberOfLines={1} variant="detail">
+      {translate('common.quoted', { text: draw.query })}
+    </ThemedText>
+  );
+}

@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  RowGroup,
+  spacing,
+  StatusBadge,
+  StrokeIcon,
+  ThemedText,
+  TouchTarget,
+  useWindowClass,
+} from '../design';
+import { selectCatalog, useAppStore, useTranslate } from '../state';
+import type { Situation } from '../types';
+
+interface SituationListProps {
+  label: string;
+  situations: Situation[];
+  onSelectSituation: (situation: Situation) => void;
+  showsCategory?: boolean;
+}
+
+interface SituationRowProps {
+  situation: Situation;
+  categoryTitle: string | undefined;
+  onPress: () => void;
+}
+
+function SituationRow({ situation, categoryTitle, onPress }: SituationRowProps): ReactNode {
+  const { isCompact } = useWindowClass();
+  const translate = useTranslate();
+  const marker = situation.sensitive ? translate('category.sensitive') : undefined;
+  const label = [situation.title, categoryTitle, marker].filter(Boolean).join(', ');
+  return (
+    <TouchTarget label={label} onPress={onPress} style={styles.row}>
+      <View style={[styles.content, !isCompact && styles.contentInline]}>
+        <View style={!isCompact && styles.titles}>
+          <ThemedText variant="body">{situation.title}</ThemedText>
+          {categoryTitle !== undefined && (
+            <ThemedText color="textMuted" variant="caption">
+              {categoryTitle}
+            </ThemedText>
+          )}
+        </View>
+        {marker !== undefined && (
+          <View style={styles.marker}>
+            <StatusBadge color="sensitive" icon="sensitive" label={marker} />
+          </View>
+        )}
+      </View>
+      <StrokeIcon name="forward" size={18} />
+    </TouchTarget>
+  );
+}
+
+export function SituationList({
+  label,
+  situations,
+  onSelectSituation,
+  showsCategory = false,
+}: SituationListProps): ReactNode {
+  const { categories } = useAppStore(selectCatalog);
+  return (
+    <RowGroup aria-label={label} role="group">
+      {situations.map(situation => (
+        <SituationRow
+          categoryTitle={
+            showsCategory
+              ? categories.find(({ id }) => id === situation.categoryId)?.title
+              : undefined
+          }
+          key={situation.id}
+          onPress={() => onSelectSituation(situation)}
+          situation={situation}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, gap: 6 },
+  contentInline: { alignItems: 'center', flexDirection: 'row' },
+  marker: { flexDirection: 'row' },
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.sm,
+    minHeight: 54,
+    paddingEnd: spacing.md,
+    paddingStart: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  titles: { flex: 1 },
+});

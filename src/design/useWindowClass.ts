@@ -1,0 +1,29 @@
+import { useWindowDimensions } from 'react-native';
+
+const MIN_WIDE_WIDTH = 700;
+const MIN_REGULAR_WIDTH = 360;
+const MIN_COMPACT_WIDTH = 290;
+const MIN_REGULAR_HEIGHT = 620;
+
+export interface WindowClass {
+  /** A tablet, or a phone in landscape: room for two columns. */
+  isWide: boolean;
+  /** A small phone or larger text: decoration yields to labels. */
+  isCompact: boolean;
+  /** Very large text: rows of controls become columns. */
+  isNarrow: boolean;
+  /** No room to pin controls below scrolling content. */
+  isShort: boolean;
+}
+
+/** Measures the window in units of text size, so larger text counts as a smaller window. */
+export function useWindowClass(): WindowClass {
+  const { width, height, fontScale } = useWindowDimensions();
+  const scale = Math.max(1, fontScale);
+  return {
+    isWide: width / scale >= MIN_WIDE_WIDTH,
+    isCompact: width / scale < MIN_REGULAR_WIDTH,
+    isNarrow: width / scale < MIN_COMPACT_WIDTH,
+    isShort: height / scale < MIN_REGULAR_HEIGHT,
+  };
+}
