@@ -21,8 +21,8 @@ export interface SearchIndex {
   keywords: KeywordTrie;
   /** Every word of every keyword. */
   vocabulary: Set<string>;
-  /** The vocabulary again, for prefix and edit-distance lookup. */
-  vocabularyTree: SearchableMap<true>;
+  /** The vocabulary by spelling, for prefix and edit-distance lookup. */
+  vocabularyTree: SearchableMap<string>;
   stopWords: Set<string>;
   sensitiveTerms: TermTrie;
 }
@@ -31,6 +31,10 @@ export interface SearchIndex {
 export function splitSearchWords(normalizedText: string, rules: LanguageRules): string[] {
   const words = splitWords(normalizedText);
   return rules.isUnspaced ? words : words.filter(word => word.length >= MIN_WORD_LENGTH);
+}
+
+export function isKnownWord(index: SearchIndex, word: string): boolean {
+  return index.vocabulary.has(word) || index.stopWords.has(word);
 }
 
 function sortByTieBreak(content: LocaleContent, rules: LanguageRules): Situation[] {
@@ -76,8 +80,8 @@ export function buildSearchIndex(content: LocaleContent, language: string): Sear
     for (const word of words) vocabulary.add(word);
   });
 
-  const vocabularyTree = new SearchableMap<true>();
-  for (const word of vocabulary) vocabularyTree.set(word, true);
+  const vocabularyTree = new SearchableMap<string>();
+  for (const word of vocabulary) vocabularyTree.set(rules.spellWord?.(word) ?? word, word);
 
   return {
     rules,

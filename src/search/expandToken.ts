@@ -13,7 +13,7 @@ export interface Expansion {
 }
 
 function findCompletions(index: SearchIndex, prefix: string): string[] {
-  return [...index.vocabularyTree.atPrefix(prefix).keys()];
+  return [...index.vocabularyTree.atPrefix(index.rules.spellWord?.(prefix) ?? prefix).values()];
 }
 
 /** Finds the longest vocabulary word that starts `token`. */
@@ -45,9 +45,10 @@ function findOtherInflections(index: SearchIndex, token: string): string[] {
 }
 
 /** Finds the words one insertion, deletion, substitution or transposition away from `token`. */
-function findTypoCorrections(index: SearchIndex, token: string): string[] {
-  if (token.length < MIN_TYPO_LENGTH) return [];
-  const words = [...index.vocabularyTree.fuzzyGet(token, 1).keys()];
+export function findTypoCorrections(index: SearchIndex, token: string): string[] {
+  const spelling = index.rules.spellWord?.(token) ?? token;
+  if (spelling.length < MIN_TYPO_LENGTH) return [];
+  const words = [...index.vocabularyTree.fuzzyGet(spelling, 1).values()].map(([word]) => word);
   for (let at = 1; at < token.length; at++) {
     const transposed =
       token.slice(0, at - 1) + token.charAt(at) + token.charAt(at - 1) + token.slice(at + 1);

@@ -8,6 +8,8 @@ export interface LanguageRules {
   hasCompounds?: boolean;
   /** Spaces do not mark word boundaries, and one character can be a word. */
   isUnspaced?: boolean;
+  /** Splits a word into the letters that are typed, which prefix and typo lookup compare. */
+  spellWord?: (word: string) => string;
 }
 
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
@@ -53,6 +55,10 @@ function foldKatakana(text: string): string {
   );
 }
 
+function decomposeHangul(word: string): string {
+  return word.normalize('NFD');
+}
+
 const RULES_BY_LANGUAGE: Record<string, LanguageRules> = {
   ar: { foldText: foldArabic, stripClitic: stripArabicClitic },
   de: { foldText: foldUmlautDigraphs, hasCompounds: true },
@@ -60,7 +66,7 @@ const RULES_BY_LANGUAGE: Record<string, LanguageRules> = {
   hi: { foldText: foldHindi },
   it: { foldText: splitElisions },
   ja: { foldText: foldKatakana, isUnspaced: true },
-  ko: { isUnspaced: true },
+  ko: { isUnspaced: true, spellWord: decomposeHangul },
   nl: { hasCompounds: true },
   ru: { foldText: foldRussian },
   zh: { isUnspaced: true },

@@ -18,11 +18,6 @@ export interface SituationMatch {
 
 type ScoreComparator = (a: SituationScore, b: SituationScore) => number;
 
-const compareForBestMatch: ScoreComparator = (a, b) =>
-  b.tokenCount - a.tokenCount || a.rank - b.rank;
-const compareForAlternative: ScoreComparator = (a, b) =>
-  b.tokenCount - a.tokenCount || b.rarity - a.rarity || a.rank - b.rank;
-
 /** Returns the first `count` of `scores` in sorted order, without sorting the rest. */
 function selectTop(
   scores: SituationScore[],
@@ -39,14 +34,31 @@ function selectTop(
   return top;
 }
 
+function findBestScore(scores: SituationScore[]): SituationScore | undefined {
+  return selectTop(scores, 1, (a, b) => b.tokenCount - a.tokenCount || a.rank - b.rank)[0];
+}
+
+/** Ranks by score, then rarity of the matched keywords, then relation to `best`. */
+function rankAlternatives(scores: SituationScore[], best: Situation): Situation[] {
+  const getRelation = ({ situation }: SituationScore): number =>
+    best.relatedIds.includes(situation.id) ? 1 : 0;
+  const compare: ScoreComparator = (a, b) =>
+    b.tokenCount - a.tokenCount ||
+    b.rarity - a.rarity ||
+    getRelation(b) - getRelation(a) ||
+    a.rank - b.rank;
+  // One extra, because `best` may be among them.
+  return selectTop(scores, MAX_ALTERNATIVE_COUNT + 1, compare).map(score => score.situation);
+}
+
 function listAlternatives(
   index: SearchIndex,
   situation: Situation,
-  candidates: (Situation | null | undefined)[]
+  candidates: Situation[]
 ): Situation[] {
-  const related = situation.relatedIds.map(id => index.situationsById.get(id));
+  const related = situation.relatedIds.flatMap(id => index.situationsById.get(id) ?? []);
   return [...new Set([...candidates, ...related])]
-    .filter((candidate): candidate is Situation => Boolean(candidate) && candidate !== situation)
+    .filter(candidate => candidate !== situation)
     .slice(0, MAX_ALTERNATIVE_COUNT);
 }
 
@@ -55,26 +67,22 @@ export function matchSituation(index: SearchIndex, query: string): SituationMatc
   const querySensitivity = detectSensitivity(index.sensitiveTerms, normalizedQuery, index.rules);
   const scores = scoreSituations(index, tokenizeQuery(index, normalizedQuery));
 
-  const getSituation = (score: SituationScore): Situation | undefined =>
-    index.situations[score.rank];
   const sensitiveScores =
-    querySensitivity === 'none' ? [] : scores.filter(score => getSituation(score)?.sensitive);
-  const preferredScores = sensitiveScores.length > 0 ? sensitiveScores : scores;
+    querySensitivity === 'none' ? [] : scores.filter(score => score.situation.sensitive);
+  const competingScores = sensitiveScores.length > 0 ? sensitiveScores : scores;
+  const exact = findBestScore(competingScores.filter(score => score.hasUncorrectedMatch));
+  const best =
+    exact ??
+    findBestScore(competingScores.filter(score => index.relatedIds.has(score.situation.id)));
+  if (!best) return { matchType: 'general', situation: null, alternatives: [], querySensitivity };
 
-  const exactScores = preferredScores.filter(score => score.hasUncorrectedMatch);
-  const competingScores =
-    exactScores.length > 0
-      ? exactScores
-      : preferredScores.filter(score => index.relatedIds.has(getSituation(score)?.id ?? ''));
-  const [situation] = selectTop(competingScores, 1, compareForBestMatch).map(getSituation);
-  if (!situation)
-    return { matchType: 'general', situation: null, alternatives: [], querySensitivity };
-
-  const candidates = [sensitiveScores, scores].flatMap(group =>
-    selectTop(group, MAX_ALTERNATIVE_COUNT + 1, compareForAlternative).map(getSituation)
-  );
+  const { situation } = best;
+  const candidates = [
+    ...rankAlternatives(sensitiveScores, situation),
+    ...rankAlternatives(scores, situation),
+  ];
   return {
-    matchType: exactScores.length > 0 ? 'exact' : 'related',
+    matchType: exact ? 'exact' : 'related',
     situation,
     alternatives: listAlternatives(index, situation, candidates),
     querySensitivity,
@@ -90,7 +98,9 @@ export function pickSituation(
   situation: Situation,
   sourceMatch?: SituationMatch
 ): SituationMatch {
-  const candidates = sourceMatch ? [sourceMatch.situation, ...sourceMatch.alternatives] : [];
+  const candidates = sourceMatch?.situation
+    ? [sourceMatch.situation, ...sourceMatch.alternatives]
+    : [];
   return {
     matchType: 'picked',
     situation,

@@ -1,8 +1,10 @@
+import type { Situation } from '../types';
 import type { KeywordTrie, SearchIndex } from './buildSearchIndex';
 import { expandToken, type Expansion } from './expandToken';
 import type { Token } from './tokenizeQuery';
 
 export interface SituationScore {
+  situation: Situation;
   /** Index into `SearchIndex.situations`. */
   rank: number;
   /** Bit n is set when token n matched. */
@@ -94,6 +96,7 @@ export function scoreSituations(index: SearchIndex, tokens: Token[]): SituationS
         score.hasUncorrectedMatch ||= hasUncorrectedToken;
       } else {
         const firstScore = {
+          situation: index.situations[rank]!,
           rank,
           tokenMask,
           tokenCount,
