@@ -100,12 +100,12 @@ export function LocalePicker({
         touchableDoneProps={{
           accessibilityLabel: translate('common.done'),
           hitSlop: spacing.lg,
-          role: 'button',
+          accessibilityRole: 'button',
         }}
         touchableWrapperProps={{
           accessibilityLabel: label,
           accessibilityValue: { text: getOptionLabel(shown) },
-          role: 'combobox',
+          accessibilityRole: 'combobox',
           style: styles.fill,
         }}
         value={shown.code}

@@ -24,7 +24,7 @@ export function StrokeIcon({
   const Glyph = ICONS[name];
   return (
     <View aria-hidden style={isMirrored && styles.mirrored}>
-      <Glyph color={stroke} fill={isFilled ? stroke : 'none'} size={size} />
+      <Glyph aria-hidden color={stroke} fill={isFilled ? stroke : 'none'} size={size} />
     </View>
   );
 }

@@ -1,0 +1,27 @@
+<?xml version="1.0" encoding="utf-8"?>
+<locale-config xmlns:android="http://schemas.android.com/apk/res/android">
+    <locale android:name="ar" />
+    <locale android:name="de" />
+    <locale android:name="en" />
+    <locale android:name="en-AU" />
+    <locale android:name="en-US" />
+    <locale android:name="es" />
+    <locale android:name="es-ES" />
+    <locale android:name="es-MX" />
+    <locale android:name="fr" />
+    <locale android:name="fr-CA" />
+    <locale android:name="hi" />
+    <locale android:name="id" />
+    <locale android:name="it" />
+    <locale android:name="ja" />
+    <locale android:name="ko" />
+    <locale android:name="nl" />
+    <locale android:name="pl" />
+    <locale android:name="pt-PT" />
+    <locale android:name="pt-BR" />
+    <locale android:name="ru" />
+    <locale android:name="tr" />
+    <locale android:name="vi" />
+    <locale android:name="zh-Hans" />
+    <locale android:name="zh-Hant" />
+</locale-config>
