@@ -18,7 +18,9 @@ export interface LogoImage {
 }
 
 export function readLogoPath(id: 'bubble' | 'lines'): string {
-  const path = readFileSync('assets/logo.svg', 'utf8').match(new RegExp(`id="${id}"[^>]* d="([^"]+)"`))?.[1];
+  const path = readFileSync('assets/logo.svg', 'utf8').match(
+    new RegExp(`id="${id}"[^>]* d="([^"]+)"`)
+  )?.[1];
   if (!path) throw new Error(`assets/logo.svg has no path with id "${id}"`);
   return path;
 }
@@ -49,5 +51,8 @@ export function writeAsset(path: string, contents: string | Buffer): void {
 export async function writeLogoImage(path: string, image: LogoImage): Promise<void> {
   const raster = sharp(Buffer.from(drawImage(image)));
   // The App Store rejects an icon that has an alpha channel.
-  writeAsset(path, await (image.background === 'square' ? raster.removeAlpha() : raster).png().toBuffer());
+  writeAsset(
+    path,
+    await (image.background === 'square' ? raster.removeAlpha() : raster).png().toBuffer()
+  );
 }

@@ -16,8 +16,15 @@ function writeContents(setName: string, contents: object): void {
 /** Xcode derives every icon size from the 1024-pixel image. */
 async function writeAppIcon(): Promise<void> {
   const filename = 'AppIcon.png';
-  await writeLogoImage(`${CATALOG_DIRECTORY}/AppIcon.appiconset/${filename}`, { size: 1024, logoShare: 0.58, colors: DARK_COLORS, background: 'square' });
-  writeContents('AppIcon.appiconset', { images: [{ filename, idiom: 'universal', platform: 'ios', size: '1024x1024' }] });
+  await writeLogoImage(`${CATALOG_DIRECTORY}/AppIcon.appiconset/${filename}`, {
+    size: 1024,
+    logoShare: 0.58,
+    colors: DARK_COLORS,
+    background: 'square',
+  });
+  writeContents('AppIcon.appiconset', {
+    images: [{ filename, idiom: 'universal', platform: 'ios', size: '1024x1024' }],
+  });
 }
 
 async function writeLaunchLogo(): Promise<void> {
@@ -25,7 +32,12 @@ async function writeLaunchLogo(): Promise<void> {
   for (const { name, colors, appearances } of THEMES) {
     for (const scale of [1, 2, 3]) {
       const filename = `${name}@${scale}x.png`;
-      await writeLogoImage(`${CATALOG_DIRECTORY}/LaunchLogo.imageset/${filename}`, { size: LAUNCH_LOGO_SIZE * scale, logoShare: 1, colors, background: 'none' });
+      await writeLogoImage(`${CATALOG_DIRECTORY}/LaunchLogo.imageset/${filename}`, {
+        size: LAUNCH_LOGO_SIZE * scale,
+        logoShare: 1,
+        colors,
+        background: 'none',
+      });
       images.push({ appearances, filename, idiom: 'universal', scale: `${scale}x` });
     }
   }
@@ -35,8 +47,14 @@ async function writeLaunchLogo(): Promise<void> {
 function writeBackgroundColor(): void {
   writeContents('Background.colorset', {
     colors: THEMES.map(({ colors, appearances }) => {
-      const [red, green, blue] = [1, 3, 5].map(start => `0x${colors.background.slice(start, start + 2)}`);
-      return { appearances, color: { 'color-space': 'srgb', components: { alpha: '1.000', blue, green, red } }, idiom: 'universal' };
+      const [red, green, blue] = [1, 3, 5].map(
+        start => `0x${colors.background.slice(start, start + 2)}`
+      );
+      return {
+        appearances,
+        color: { 'color-space': 'srgb', components: { alpha: '1.000', blue, green, red } },
+        idiom: 'universal',
+      };
     }),
   });
 }
