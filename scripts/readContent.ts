@@ -1,11 +1,10 @@
 import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 
 import { findLocale, LOCALES } from '../src/catalog';
 import type { Locale, LocaleCode, LocaleContent } from '../src/types';
 
 export function readContentText(code: LocaleCode): string {
-  return readFileSync(join(__dirname, '../content', `${code}.json`), 'utf8');
+  return readFileSync(`content/${code}.json`, 'utf8');
 }
 
 /** Parses the file on every call, so nothing stays in a module cache. */

@@ -1,10 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { join, relative } from 'node:path';
 import * as z from 'zod';
 
 import { LOCALES } from '../../src/catalog';
 
-const EVALS_DIRECTORY = join(__dirname, '../../evals');
+const EVALS_DIRECTORY = 'evals';
 
 const querySchema = z.object({
   locale: z.enum(LOCALES.map(locale => locale.code)),
@@ -16,12 +15,10 @@ const querySchema = z.object({
 
 export type LabeledQuery = z.infer<typeof querySchema>;
 
-/** Lists the `.jsonl` files directly inside `evals/<subdirectory>`. */
-export function listQueryFiles(subdirectory = ''): string[] {
-  const directory = join(EVALS_DIRECTORY, subdirectory);
-  return readdirSync(directory)
+export function listQueryFiles(): string[] {
+  return readdirSync(EVALS_DIRECTORY)
     .filter(name => name.endsWith('.jsonl'))
-    .map(name => relative(process.cwd(), join(directory, name)));
+    .map(name => `${EVALS_DIRECTORY}/${name}`);
 }
 
 export function readQueries(path: string): LabeledQuery[] {
