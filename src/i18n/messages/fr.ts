@@ -26,9 +26,9 @@ export const fr: Messages = {
     locked: "Ton verrouillé : le sujet ne se prête pas à l'humour.",
   },
   find: {
-    title: 'Que voulez-vous dire ?',
+    title: 'Un message à faire passer ?',
     queryLabel: 'Mots-clés',
-    queryPlaceholder: '« retard réunion », « annuler dîner »…',
+    queryPlaceholder: 'Ex. : retard réunion, annuler dîner',
     draw: 'Trouver',
     browse: 'Ou choisissez une situation',
     suggestions: 'Suggestions',
@@ -52,7 +52,7 @@ export const fr: Messages = {
     announcement: 'Nouvelles réponses : {{title}}',
   },
   reply: {
-    audienceHint: 'à qui saura en rire',
+    audienceHint: 'pour qui saura en rire',
     copy: 'Copier',
     copyLabel: 'Copier la réponse {{number}}',
     favoriteLabel: 'Ajouter la réponse {{number}} aux favoris',
