@@ -23,7 +23,7 @@ export const vi: Messages = {
     practical: 'Nghiêm túc',
     playful: 'Hài hước',
     mix: 'Cả hai',
-    locked: 'Giọng điệu đã khóa vì chuyện này không hợp để đùa.',
+    locked: 'Không đổi được giọng điệu vì chuyện này không nên đùa.',
   },
   find: {
     title: 'Bạn cần nói điều gì?',
@@ -40,13 +40,13 @@ export const vi: Messages = {
   },
   results: {
     general: 'Câu trả lời chung',
-    closestMatch: 'Gần đúng nhất:',
+    closestMatch: 'Sát nhất:',
     noMatch: 'Không có kết quả, đây là các câu chung',
-    respectfulNote: 'Lời lẽ ở đây luôn giữ sự tôn trọng.',
+    respectfulNote: 'Chuyện tế nhị nên lời lẽ được giữ chừng mực.',
     crisisNote:
       'Nếu bạn đang gặp nguy hiểm hoặc có ý định làm hại bản thân, hãy gọi số khẩn cấp tại địa phương hoặc liên hệ người bạn tin tưởng.',
     drawAgain: 'Gợi ý khác',
-    alsoTry: 'Thử thêm',
+    alsoTry: 'Xem thêm tình huống',
     noReplies: 'Không có câu nào với giọng điệu này. Hãy chọn giọng khác.',
     announcement: 'Câu trả lời mới: {{title}}',
   },
@@ -58,7 +58,7 @@ export const vi: Messages = {
     share: 'Chia sẻ',
   },
   favorites: {
-    empty: 'Chưa có câu yêu thích. Nhấn trái tim trên một câu để lưu.',
+    empty: 'Chưa có câu yêu thích. Nhấn hình trái tim để lưu câu bạn thích.',
     filterPlaceholder: 'Tìm trong Yêu thích',
     allLanguages: 'Tất cả',
     noResults: 'Không tìm thấy câu yêu thích nào.',
@@ -84,7 +84,7 @@ export const vi: Messages = {
       'Ngôn ngữ này đọc theo chiều ngược lại. Hãy đóng hẳn Wellput rồi mở lại để hoàn tất.',
     about: 'Giới thiệu',
     offlineTitle: 'Không cần mạng',
-    offlineText: 'Mọi câu trả lời đều được viết sẵn và có sẵn trên thiết bị.',
+    offlineText: 'Mọi câu trả lời đều được viết sẵn và lưu ngay trên thiết bị.',
     privacyTitle: 'Không thu thập dữ liệu',
     privacyText:
       'Không tài khoản, không quảng cáo, không theo dõi. Những gì bạn lưu chỉ nằm trên thiết bị này.',
@@ -97,7 +97,7 @@ export const vi: Messages = {
     saveFailed: 'Không thể lưu',
     shareFailed: 'Không thể chia sẻ',
     favoriteRemoved: 'Đã xóa khỏi Yêu thích',
-    favoriteLimit: 'Yêu thích đã đầy. Hãy xóa một câu để lưu thêm.',
+    favoriteLimit: 'Mục Yêu thích đã đầy. Hãy xóa một câu để lưu thêm.',
     undo: 'Hoàn tác',
   },
   launch: {
