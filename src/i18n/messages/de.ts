@@ -23,7 +23,7 @@ export const de: Messages = {
     practical: 'Sachlich',
     playful: 'Witzig',
     mix: 'Gemischt',
-    locked: 'Der Ton steht fest: Witze passen hier nicht.',
+    locked: 'Der Ton bleibt sachlich: Witze passen hier nicht.',
   },
   find: {
     title: 'Was möchtest du sagen?',
@@ -89,9 +89,8 @@ export const de: Messages = {
     privacyTitle: 'Keine Datenerfassung',
     privacyText:
       'Kein Konto, keine Werbung, kein Tracking. Was du speicherst, bleibt auf diesem Gerät.',
-    audienceTitle: 'Kenne dein Gegenüber',
-    audienceText:
-      'Witzige Antworten sind für Menschen mit deinem Humor. Du entscheidest, was passt.',
+    audienceTitle: 'Humor ist Geschmackssache',
+    audienceText: 'Witzige Antworten passen zu Menschen, die deinen Humor teilen. Du entscheidest.',
   },
   toast: {
     copied: 'Kopiert',
@@ -99,7 +98,7 @@ export const de: Messages = {
     saveFailed: 'Speichern fehlgeschlagen',
     shareFailed: 'Teilen fehlgeschlagen',
     favoriteRemoved: 'Aus Favoriten entfernt',
-    favoriteLimit: 'Deine Favoriten sind voll. Entferne zuerst einen.',
+    favoriteLimit: 'Kein Platz für weitere Favoriten. Entferne zuerst einen.',
     undo: 'Rückgängig',
   },
   launch: {
