@@ -7,7 +7,7 @@ export const ja: Messages = {
     done: '完了',
     ok: 'OK',
     tryAgain: '再試行',
-    findReply: '返信を探す',
+    findReply: '文例を探す',
     today: '今日',
     yesterday: '昨日',
     clearText: '入力を消去',
@@ -28,24 +28,24 @@ export const ja: Messages = {
   find: {
     title: '何を伝えたいですか？',
     queryLabel: 'キーワード',
-    queryPlaceholder: '例：「会議 遅刻」「ご飯 キャンセル」',
+    queryPlaceholder: '例：会議に遅刻、ご飯をキャンセル',
     draw: '文例を見る',
     browse: '場面から選ぶ',
     suggestions: '候補',
     noSuggestions:
-      '該当する場面がありません。別の言葉を試すか、「文例を見る」で汎用の文例を表示できます。',
+      '合う場面が見つかりません。別の言葉を試すか、「文例を見る」で定番の文例をご覧ください。',
   },
   category: {
     subtitle: '近い場面を選んでください',
     sensitive: 'デリケート',
   },
   results: {
-    general: '汎用の文例',
+    general: '定番の文例',
     closestMatch: '近い場面：',
-    noMatch: '該当する場面がないため、汎用の文例を表示しています',
+    noMatch: '合う場面がないため、定番の文例を表示しています',
     respectfulNote: 'この場面では、配慮のある表現のみ表示します。',
     crisisNote:
-      '身の危険を感じるときや、自分を傷つけたくなったときは、緊急通報窓口や信頼できる人に連絡してください。',
+      '身の危険を感じるときや、自分を傷つけたくなったときは、警察や救急、または信頼できる人に連絡してください。',
     drawAgain: 'ほかの文例',
     alsoTry: '関連する場面',
     noReplies: 'このトーンの文例はありません。別のトーンをお試しください。',
@@ -97,7 +97,7 @@ export const ja: Messages = {
     saveFailed: '保存できませんでした',
     shareFailed: '共有できませんでした',
     favoriteRemoved: 'お気に入りから削除しました',
-    favoriteLimit: 'お気に入りが上限です。追加するには1件削除してください。',
+    favoriteLimit: 'お気に入りがいっぱいです。追加するには1件削除してください。',
     undo: '元に戻す',
   },
   launch: {
