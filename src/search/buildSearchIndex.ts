@@ -1,7 +1,7 @@
 import SearchableMap from 'minisearch/SearchableMap';
 
 import type { LocaleContent, Situation } from '../types';
-import { buildTermTrie, type TermTrie } from './detectSensitivity';
+import { buildTermIndex, type TermIndex } from './detectSensitivity';
 import { getLanguageRules, type LanguageRules } from './languageRules';
 import { normalizeTexts, splitWords } from './normalizeText';
 import { createPhraseNode, insertPhrase, type PhraseNode } from './phraseTrie';
@@ -24,7 +24,7 @@ export interface SearchIndex {
   /** The vocabulary by spelling, for prefix and edit-distance lookup. */
   vocabularyTree: SearchableMap<string>;
   stopWords: Set<string>;
-  sensitiveTerms: TermTrie;
+  sensitiveTerms: TermIndex;
 }
 
 /** Splits a keyword or query into the words that are long enough to be searched. */
@@ -92,6 +92,6 @@ export function buildSearchIndex(content: LocaleContent, language: string): Sear
     vocabulary,
     vocabularyTree,
     stopWords: new Set(normalizeTexts(content.stopWords, rules).map(word => word.trim())),
-    sensitiveTerms: buildTermTrie(content, rules),
+    sensitiveTerms: buildTermIndex(content, rules),
   };
 }

@@ -1,6 +1,6 @@
 import type { LocaleContent } from '../types';
 import type { LanguageRules } from './languageRules';
-import { normalizeTexts, splitWords } from './normalizeText';
+import { normalizeText, normalizeTexts, splitWords } from './normalizeText';
 import { createPhraseNode, insertPhrase, type PhraseNode } from './phraseTrie';
 
 /** `crisis` is `sensitive` and also shows the line about getting help. */
@@ -8,7 +8,16 @@ export type Sensitivity = 'none' | 'sensitive' | 'crisis';
 
 type TermKind = 'sensitive' | 'crisis' | 'exception';
 
-export type TermTrie = PhraseNode<TermKind>;
+type TermTrie = PhraseNode<TermKind>;
+
+export interface TermIndex {
+  trie: TermTrie;
+  /**
+   * Exceptions that differ from a term only in diacritics, as Vietnamese "từ từ" (slowly) does from
+   * "tự tử" (suicide). They apply only when typed with their diacritics.
+   */
+  homographs: string[];
+}
 
 interface TermSpan {
   kind: TermKind;
@@ -21,17 +30,20 @@ function splitUnits(normalizedText: string, rules: LanguageRules): string[] {
   return rules.isUnspaced ? (normalizedText.match(/[a-z]+|\S/g) ?? []) : splitWords(normalizedText);
 }
 
-export function buildTermTrie(content: LocaleContent, rules: LanguageRules): TermTrie {
+export function buildTermIndex(content: LocaleContent, rules: LanguageRules): TermIndex {
   const trie = createPhraseNode<TermKind>();
-  const insertTerms = (terms: string[], kind: TermKind): void => {
-    for (const term of normalizeTexts(terms, rules)) {
-      insertPhrase(trie, splitUnits(term, rules)).values.push(kind);
-    }
-  };
-  insertTerms(content.sensitiveTerms, 'sensitive');
-  insertTerms(content.crisisTerms, 'crisis');
-  insertTerms(content.sensitiveExceptions, 'exception');
-  return trie;
+  const insertTerms = (terms: string[]): TermTrie[] =>
+    normalizeTexts(terms, rules).map(term => insertPhrase(trie, splitUnits(term, rules)));
+
+  insertTerms(content.sensitiveTerms).forEach(node => node.values.push('sensitive'));
+  insertTerms(content.crisisTerms).forEach(node => node.values.push('crisis'));
+  const homographs: string[] = [];
+  insertTerms(content.sensitiveExceptions).forEach((node, index) => {
+    if (node.values.some(kind => kind !== 'exception'))
+      homographs.push(content.sensitiveExceptions[index]!);
+    else node.values.push('exception');
+  });
+  return { trie, homographs };
 }
 
 function findChild(
@@ -59,11 +71,15 @@ function findTermSpans(trie: TermTrie, units: string[], rules: LanguageRules): T
 
 /** Classifies a query by its terms. A term inside an exception ("phone died") does not count. */
 export function detectSensitivity(
-  trie: TermTrie,
-  normalizedQuery: string,
+  { trie, homographs }: TermIndex,
+  query: string,
   rules: LanguageRules
 ): Sensitivity {
-  const spans = findTermSpans(trie, splitUnits(normalizedQuery, rules), rules);
+  const text = homographs.reduce(
+    (remaining, homograph) => remaining.toLowerCase().normalize().replaceAll(homograph, ' '),
+    query
+  );
+  const spans = findTermSpans(trie, splitUnits(normalizeText(text, rules), rules), rules);
   const exceptions = spans.filter(span => span.kind === 'exception');
   const terms = spans.filter(
     span => !exceptions.some(({ start, end }) => start <= span.start && span.end <= end)

@@ -193,6 +193,19 @@ describe('sensitive terms', () => {
     expect(matchSituation(index, query).querySensitivity).toBe(expected);
   });
 
+  test.each([
+    ['tự tử', 'crisis'],
+    ['tu tu', 'crisis'],
+    ['Từ từ', 'none'],
+  ])('with a homograph exception, "%s" is %s', (query, expected) => {
+    const vietnameseIndex = buildIndex(
+      {},
+      { crisisTerms: ['tự tử'], sensitiveExceptions: ['từ từ'] },
+      'vi'
+    );
+    expect(matchSituation(vietnameseIndex, query).querySensitivity).toBe(expected);
+  });
+
   test('a sensitive situation that scores beats a higher ordinary score', () => {
     expect(findBestId(index, 'cancel dinner grandma died')).toBe('b');
   });

@@ -63,9 +63,8 @@ function listAlternatives(
 }
 
 export function matchSituation(index: SearchIndex, query: string): SituationMatch {
-  const normalizedQuery = normalizeText(query, index.rules);
-  const querySensitivity = detectSensitivity(index.sensitiveTerms, normalizedQuery, index.rules);
-  const scores = scoreSituations(index, tokenizeQuery(index, normalizedQuery));
+  const querySensitivity = detectSensitivity(index.sensitiveTerms, query, index.rules);
+  const scores = scoreSituations(index, tokenizeQuery(index, normalizeText(query, index.rules)));
 
   const sensitiveScores =
     querySensitivity === 'none' ? [] : scores.filter(score => score.situation.sensitive);
