@@ -1,5 +1,6 @@
 import { v4 as generateUuid } from 'uuid';
 
+import { getTextDirection } from '../src/i18n';
 import type { AppDependencies, DeviceLocale, TextDirection } from '../src/types';
 import { loadPreviewContent } from './loadPreviewContent';
 import { previewOptions } from './previewOptions';
@@ -20,7 +21,9 @@ export function createBrowserDependencies(
   onChangeDirection: (direction: TextDirection) => void
 ): AppDependencies {
   // Like `I18nManager.isRTL`, it is fixed until the next launch.
-  const activeDirection = localStorage.getItem(DIRECTION_KEY) === 'rtl' ? 'rtl' : 'ltr';
+  const activeDirection =
+    (localStorage.getItem(DIRECTION_KEY) as TextDirection | null) ??
+    getTextDirection(navigator.language);
   return {
     userStore: {
       load: async key => {

@@ -6,14 +6,14 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { App } from '../src/App';
 import { loadBundledContent } from '../src/catalog';
-import type { TextDirection } from '../src/types';
+import { getTextDirection } from '../src/i18n';
 import { createBrowserDependencies } from './createBrowserDependencies';
 import { previewOptions } from './previewOptions';
 import { createSampleData } from './sampleData';
 import { simulateFontScale } from './simulateFontScale';
 
 function PreviewRoot(): ReactNode {
-  const [direction, setDirection] = useState<TextDirection>('ltr');
+  const [direction, setDirection] = useState(getTextDirection(navigator.language));
   const [dependencies] = useState(() => createBrowserDependencies(setDirection));
   // react-native-web resolves start and end styles from `dir`, which React Native's types lack.
   const directionProps = { dir: direction };

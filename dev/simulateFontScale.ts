@@ -12,7 +12,8 @@ interface Fiber {
 function getMaxFontScale(element: HTMLElement): number {
   const fiber = Object.entries(element).find(([key]) => key.startsWith(FIBER_KEY_PREFIX))?.[1] as
     Fiber | undefined;
-  return fiber?.return?.memoizedProps?.maxFontSizeMultiplier ?? Infinity;
+  // A context provider sits between the host node and its `Text`.
+  return fiber?.return?.return?.memoizedProps?.maxFontSizeMultiplier ?? Infinity;
 }
 
 /** Imitates the system text size setting, which react-native-web ignores. */

@@ -1,7 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, spacing, StrokeIcon, ThemedText, TouchTarget, useTheme } from '../design';
+import {
+  radius,
+  spacing,
+  StrokeIcon,
+  ThemedText,
+  TouchTarget,
+  useTheme,
+  useWindowClass,
+} from '../design';
 import { useAppStore, useTranslate } from '../state';
 
 interface CopyButtonProps {
@@ -12,6 +20,9 @@ interface CopyButtonProps {
 
 export function CopyButton({ text, number }: CopyButtonProps): ReactNode {
   const { colors } = useTheme();
+  const { isCompact, isNarrow } = useWindowClass();
+  // On a small phone the icon's width is needed for the playful hint.
+  const showsIcon = isNarrow || !isCompact;
   const translate = useTranslate();
   const copyText = useAppStore(state => state.copyText);
   return (
@@ -21,7 +32,7 @@ export function CopyButton({ text, number }: CopyButtonProps): ReactNode {
       style={styles.target}
     >
       <View style={[styles.button, { backgroundColor: colors.surfaceMuted }]}>
-        <StrokeIcon color="text" name="copy" size={16} />
+        {showsIcon && <StrokeIcon color="text" name="copy" size={16} />}
         <ThemedText variant="label">{translate('reply.copy')}</ThemedText>
       </View>
     </TouchTarget>

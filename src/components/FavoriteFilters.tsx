@@ -49,5 +49,5 @@ export function FavoriteFilters({
 }
 
 const styles = StyleSheet.create({
-  filters: { gap: 6, paddingTop: spacing.xs },
+  filters: { gap: 6, paddingBottom: 2, paddingTop: spacing.xs },
 });

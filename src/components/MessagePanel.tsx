@@ -52,15 +52,20 @@ export function MessagePanel({
   message,
   actions,
 }: MessagePanelProps): ReactNode {
-  const { isShort } = useWindowClass();
+  const { isShort, isWide, isNarrow } = useWindowClass();
+  const hasRoomForIllustration = !isNarrow && !(isShort && isWide);
   return (
     <ScrollView
       alwaysBounceVertical={false}
       contentContainerStyle={styles.panel}
       keyboardShouldPersistTaps="handled"
     >
-      {!isShort && <BubbleIllustration icon={icon} iconColor={iconColor} />}
-      <ThemedText isCentered variant={message ? 'subheading' : 'reply'}>
+      {hasRoomForIllustration && <BubbleIllustration icon={icon} iconColor={iconColor} />}
+      <ThemedText
+        isCentered
+        style={!isNarrow && styles.title}
+        variant={message ? 'subheading' : 'reply'}
+      >
         {title}
       </ThemedText>
       {message !== undefined && (
@@ -110,4 +115,6 @@ const styles = StyleSheet.create({
     width: '100%',
   },
   shortLine: { width: '60%' },
+  // Narrow enough to split a short sentence into two even lines.
+  title: { maxWidth: 232 },
 });

@@ -9,9 +9,10 @@ import { useTheme } from './useTheme';
 
 /** Large headings grow less than body text, as the platforms' own do, so long words still fit. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
-  title: 1.3,
-  heading: 1.45,
-  subheading: 1.5,
+  display: 1.3,
+  title: 1.4,
+  heading: 1.6,
+  subheading: 1.75,
 };
 
 interface ThemedTextProps extends TextProps {
@@ -35,7 +36,8 @@ export function ThemedText({
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[
-        isCentered ? styles.centered : styles.start,
+        styles.text,
+        isCentered && styles.centered,
         getTextStyle(variant, localeCode),
         { color: colors[color], writingDirection: getTextDirection(localeCode) },
         style,
@@ -45,6 +47,6 @@ export function ThemedText({
 }
 
 const styles = StyleSheet.create({
-  centered: { flexShrink: 1, textAlign: 'center' },
-  start: { flexShrink: 1, textAlign: 'start' },
+  centered: { textAlign: 'center' },
+  text: { flexShrink: 1 },
 });

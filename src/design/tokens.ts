@@ -54,7 +54,7 @@ export const radius = { bubbleTail: 6, sm: 10, md: 12, lg: 14, bubble: 18, pill:
 export const shadow = { raised: '0 1px 3px #00000026', floating: '0 6px 20px #00000047' };
 /** In milliseconds. */
 export const duration = { fast: 120, normal: 200, slow: 320, stagger: 50 };
-export const maxWidth = { dialog: 400, column: 720, page: 960 };
+export const maxWidth = { dialog: 400, column: 760, page: 960 };
 
 export const TOUCH_TARGET = 48;
 export const PRESSED_OPACITY = 0.6;

@@ -43,8 +43,8 @@ test('a language filter includes its regional locales', () => {
 
 test('each base language is listed once', () => {
   expect(listFavoriteLanguages([...FAVORITES, buildFavorite({ locale: 'en' })])).toEqual([
-    'en',
     'de',
+    'en',
     'ja',
   ]);
 });

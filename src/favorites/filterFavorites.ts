@@ -21,9 +21,9 @@ function getSearchText(favorite: Favorite, language: string): string {
   return searchText;
 }
 
-/** Returns the base languages of `favorites`, most recently saved first. */
+/** Returns the base languages of `favorites`, sorted by code. */
 export function listFavoriteLanguages(favorites: Favorite[]): string[] {
-  return [...new Set(favorites.map(favorite => getBaseLanguage(favorite.locale)))];
+  return [...new Set(favorites.map(favorite => getBaseLanguage(favorite.locale)))].sort();
 }
 
 /** Keeps the favourites whose text or situation title contains every word of `filter.text`. */

@@ -7,7 +7,8 @@ import { useAppStore, useTranslate } from '../state';
 import { useScreenNavigation } from './useScreenNavigation';
 
 export function FindScreen(): ReactNode {
-  const { isWide } = useWindowClass();
+  const { isWide, isCompact } = useWindowClass();
+  const phoneTitleVariant = isCompact ? 'subheading' : 'title';
   const translate = useTranslate();
   const { openCategory, openResults, openSettings } = useScreenNavigation();
   const drawForQuery = useAppStore(state => state.drawForQuery);
@@ -26,7 +27,7 @@ export function FindScreen(): ReactNode {
       }
     >
       <ScrollPage>
-        <ThemedText role="heading" variant={isWide ? 'display' : 'title'}>
+        <ThemedText role="heading" variant={isWide ? 'display' : phoneTitleVariant}>
           {translate('find.title')}
         </ThemedText>
         <QueryPanel

@@ -1,8 +1,8 @@
-import { resolveLocale } from '../catalog';
-import { getTextDirection } from '../i18n';
+import { loadCatalog, resolveLocale } from '../catalog';
+import { getTextDirection, loadTranslate } from '../i18n';
 import { loadUserData } from '../storage';
 import type { LaunchSlice, SliceContext } from './appState';
-import { loadLocaleResources } from './localeSlice';
+
 import { createEmptyUserData } from './userDataSlice';
 
 export function createLaunchSlice({ set, get, dependencies }: SliceContext): LaunchSlice {
@@ -14,22 +14,24 @@ export function createLaunchSlice({ set, get, dependencies }: SliceContext): Lau
     const defaults = createEmptyUserData(resolveLocale(null, deviceLocales).code);
     const { data, corruptKeys, unreadableKeys } = await loadUserData(userStore, defaults);
     const locale = resolveLocale(data.settings.locale, deviceLocales);
-    const resources = await loadLocaleResources(locale, loadLocaleContent);
+    // Set first, so that the failure screens are in the user's language.
+    set({ locale, translate: await loadTranslate(locale) });
 
     // A rejected read may be temporary, so nothing is overwritten unless the user asks.
     if (unreadableKeys.length > 0 && !mayResetUnreadableKeys) {
-      set({ ...resources, launchStatus: 'readError' });
+      set({ launchStatus: 'readError' });
       return;
     }
 
-    const { contentVersion } = resources.catalog;
+    const catalog = await loadCatalog(locale, loadLocaleContent);
+    const { contentVersion } = catalog;
     const staleKeys = new Set([...corruptKeys, ...unreadableKeys]);
     if (data.settings.contentVersionSeen !== contentVersion) staleKeys.add('settings');
 
     layoutDirection.setPreferred(getTextDirection(locale.code));
     set({
       ...data,
-      ...resources,
+      catalog,
       settings: { ...data.settings, contentVersionSeen: contentVersion },
       tone: data.settings.lastTone,
       isCorruptNoticeVisible: corruptKeys.length > 0,

@@ -1,25 +1,8 @@
-import { DEFAULT_LOCALE, loadCatalog, resolveVariant, type Catalog } from '../catalog';
-import { getTextDirection, loadTranslate, translateEnglish, type Translate } from '../i18n';
+import { DEFAULT_LOCALE, loadCatalog, resolveVariant } from '../catalog';
+import { getTextDirection, loadTranslate, translateEnglish } from '../i18n';
 import { createWriteQueue } from '../storage';
-import type { Locale, LocaleContentLoader } from '../types';
+import type { Locale } from '../types';
 import type { LocaleSlice, SliceContext } from './appState';
-
-interface LocaleResources {
-  locale: Locale;
-  catalog: Catalog;
-  translate: Translate;
-}
-
-export async function loadLocaleResources(
-  locale: Locale,
-  loadLocaleContent: LocaleContentLoader
-): Promise<LocaleResources> {
-  const [catalog, translate] = await Promise.all([
-    loadCatalog(locale, loadLocaleContent),
-    loadTranslate(locale),
-  ]);
-  return { locale, catalog, translate };
-}
 
 export function createLocaleSlice({ set, get, dependencies }: SliceContext): LocaleSlice {
   const { getDeviceLocales, layoutDirection, loadLocaleContent } = dependencies;
@@ -29,11 +12,12 @@ export function createLocaleSlice({ set, get, dependencies }: SliceContext): Loc
   async function applyLocale(locale: Locale): Promise<void> {
     const previousLocale = get().locale;
     if (locale === previousLocale) return;
-    const resources = await loadLocaleResources(locale, loadLocaleContent);
+    const catalog = await loadCatalog(locale, loadLocaleContent);
+    const translate = await loadTranslate(locale);
     const isSaved = await get().saveUserData('settings', settings => ({
       ...settings,
       locale: locale.code,
-      contentVersionSeen: resources.catalog.contentVersion,
+      contentVersionSeen: catalog.contentVersion,
     }));
     if (!isSaved) return;
 
@@ -41,7 +25,9 @@ export function createLocaleSlice({ set, get, dependencies }: SliceContext): Loc
     const hasNewDirection = direction !== getTextDirection(previousLocale.code);
     layoutDirection.setPreferred(direction);
     set({
-      ...resources,
+      locale,
+      catalog,
+      translate,
       result: null,
       isRestartPromptVisible: hasNewDirection && direction !== layoutDirection.getActive(),
     });
