@@ -6,6 +6,9 @@ import type { Messages } from '../src/i18n';
 import type { CategoryId, LocaleContent, Situation } from '../src/types';
 import { readMessages } from './readMessages';
 
+/** Longer than the slowest entrance animation. */
+const ANIMATION_TIMEOUT_MS = 500;
+
 /** Operates the preview by role and label, in the language of the browser context. */
 export class AppDriver {
   private constructor(
@@ -41,6 +44,10 @@ export class AppDriver {
     });
     await this.page.goto(`/?fontScale=${this.fontScale}&${options}`);
     await this.page.getByRole('button').first().waitFor();
+  }
+
+  async waitForAnimations(): Promise<void> {
+    await this.page.waitForTimeout(ANIMATION_TIMEOUT_MS);
   }
 
   getButton(name: string): Locator {

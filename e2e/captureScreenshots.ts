@@ -4,9 +4,6 @@ import { test } from '@playwright/test';
 import { AppDriver } from './AppDriver';
 import { SCREEN_STATES } from './screenStates';
 
-/** Longer than the slowest entrance animation. */
-const SETTLE_TIMEOUT_MS = 500;
-
 const DEVICES = {
   phone: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
   smallPhone: { viewport: { width: 320, height: 568 }, insets: { top: 20 } },
@@ -58,8 +55,9 @@ for (const [conditionName, condition] of Object.entries(CONDITIONS)) {
       test(stateName, async ({ page, context }) => {
         const session = await context.newCDPSession(page);
         await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
-        await enterState(await AppDriver.create(page, locale, fontScale));
-        await page.waitForTimeout(SETTLE_TIMEOUT_MS);
+        const app = await AppDriver.create(page, locale, fontScale);
+        await enterState(app);
+        await app.waitForAnimations();
         await page.screenshot({ path: `screenshots/${conditionName}/${stateName}.png` });
       });
     }
