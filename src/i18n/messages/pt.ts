@@ -1,0 +1,115 @@
+import type { Messages } from './en';
+
+export const pt: Messages = {
+  common: {
+    back: 'Voltar',
+    cancel: 'Cancelar',
+    done: 'Concluído',
+    ok: 'OK',
+    tryAgain: 'Tentar novamente',
+    findReply: 'Procurar resposta',
+    today: 'Hoje',
+    yesterday: 'Ontem',
+    clearText: 'Limpar texto',
+    quoted: '«{{text}}»',
+  },
+  tabs: {
+    find: 'Procurar',
+    favorites: 'Favoritos',
+    recent: 'Recentes',
+  },
+  tone: {
+    label: 'Tom',
+    practical: 'Prático',
+    playful: 'Divertido',
+    mix: 'Misto',
+    locked: 'O tom está bloqueado: esta conversa não é para piadas.',
+  },
+  find: {
+    title: 'O que precisas de dizer?',
+    queryLabel: 'Palavras-chave',
+    queryPlaceholder: '«atraso reunião» ou «cancelar jantar»',
+    draw: 'Sugerir',
+    browse: 'Ou escolhe uma situação',
+    suggestions: 'Sugestões',
+    noSuggestions:
+      'Ainda sem resultados. Tenta outras palavras ou toca em Sugerir para ver respostas gerais.',
+  },
+  category: {
+    subtitle: 'Escolhe a que se aplica',
+    sensitive: 'Delicado',
+  },
+  results: {
+    general: 'Respostas gerais',
+    closestMatch: 'Mais parecido:',
+    noMatch: 'Sem resultados, a mostrar respostas gerais',
+    respectfulNote: 'Aqui, as respostas mantêm um tom respeitoso.',
+    crisisNote:
+      'Se estás em perigo ou a pensar em fazer-te mal, contacta os serviços de emergência locais ou alguém em quem confies.',
+    drawAgain: 'Ver outras',
+    alsoTry: 'Vê também',
+    noReplies: 'Não há respostas neste tom. Experimenta outro.',
+    announcement: 'Novas respostas: {{title}}',
+  },
+  reply: {
+    audienceHint: 'para o público certo',
+    copy: 'Copiar',
+    copyLabel: 'Copiar resposta {{number}}',
+    favoriteLabel: 'Marcar resposta {{number}} como favorita',
+    share: 'Partilhar',
+  },
+  favorites: {
+    empty: 'Ainda não tens favoritos. Toca no coração de uma resposta.',
+    filterPlaceholder: 'Pesquisar favoritos',
+    allLanguages: 'Todos',
+    noResults: 'Nenhum favorito corresponde à pesquisa.',
+    clearFilters: 'Mostrar todos',
+    remove: 'Remover',
+    removeLabel: 'Remover resposta {{number}} dos favoritos',
+  },
+  recent: {
+    empty: 'As tuas respostas recentes vão aparecer aqui.',
+    clear: 'Limpar histórico',
+    clearTitle: 'Limpar o histórico?',
+    clearMessage: 'Todas as respostas recentes serão apagadas. Os favoritos mantêm-se.',
+    clearConfirm: 'Limpar',
+    deleteDraw: 'Apagar estas respostas',
+  },
+  settings: {
+    title: 'Definições',
+    language: 'Idioma',
+    region: 'Região',
+    languageNote: 'Os favoritos e os recentes ficam no idioma em que foram guardados.',
+    restartTitle: 'Reinicia para concluir',
+    restartMessage:
+      'Este idioma lê-se no sentido oposto. Fecha o Wellput por completo e volta a abri-lo para concluir a mudança.',
+    about: 'Acerca',
+    offlineTitle: 'Funciona sem internet',
+    offlineText: 'Todas as respostas foram escritas de antemão e já estão no teu dispositivo.',
+    privacyTitle: 'Sem recolha de dados',
+    privacyText: 'Sem conta, anúncios ou rastreio. O que guardas fica neste dispositivo.',
+    audienceTitle: 'Pensa em quem vai ler',
+    audienceText:
+      'As respostas divertidas são para quem partilha o teu humor. Tu decides o que fica bem.',
+  },
+  toast: {
+    copied: 'Copiado',
+    copyFailed: 'Não foi possível copiar',
+    saveFailed: 'Não foi possível guardar',
+    shareFailed: 'Não foi possível partilhar',
+    favoriteRemoved: 'Removida dos favoritos',
+    favoriteLimit: 'Os favoritos estão cheios. Remove um para guardar outro.',
+    undo: 'Anular',
+  },
+  launch: {
+    corruptTitle: 'Alguns dados foram repostos',
+    corruptMessage:
+      'Parte dos dados guardados estava danificada e não foi possível recuperá-la. O resto está a salvo.',
+    readErrorTitle: 'Não foi possível abrir os teus dados',
+    readErrorMessage:
+      'Nada foi apagado. Tenta novamente ou começa do zero para apagar o que não se consegue ler.',
+    startFresh: 'Começar do zero',
+    crashTitle: 'Algo correu mal',
+    crashMessage: 'Os teus favoritos e o histórico estão a salvo.',
+  },
+};
