@@ -20,6 +20,11 @@ export class AppDriver {
   ) {}
 
   static async create(page: Page, localeCode: string, fontScale = 1): Promise<AppDriver> {
+    // A seeded generator makes every run draw the same replies.
+    await page.addInitScript(() => {
+      let state = 1;
+      Math.random = () => (state = (state * 16807) % 2147483647) / 2147483647;
+    });
     const locale = requireLocale(localeCode);
     const catalog = await loadCatalog(locale, readContent);
     return new AppDriver(

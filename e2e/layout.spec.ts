@@ -16,8 +16,8 @@ const CHECKED_STATES: StateName[] = [
 ];
 const TOUCH_TARGET = 48;
 
-/** Runs in the page. Lists the texts that leave the window or their box, or break inside a word. */
-function findOverflowingTexts(): string[] {
+/** Runs in the page. Lists the texts that leave the window or their box. */
+function findOverflowingTexts(mayBreakWords: boolean): string[] {
   const isInScrollingRow = (element: Element | null): boolean =>
     element !== null &&
     (getComputedStyle(element).overflowX === 'auto' || isInScrollingRow(element.parentElement));
@@ -28,7 +28,7 @@ function findOverflowingTexts(): string[] {
     )
     .filter(element => {
       // Without this, a word that is too long for its box would wrap instead of overflowing.
-      element.style.overflowWrap = 'normal';
+      if (!mayBreakWords) element.style.overflowWrap = 'normal';
       const { left, right } = element.getBoundingClientRect();
       const leavesWindow = (left < -1 || right > innerWidth + 1) && !isInScrollingRow(element);
       return leavesWindow || element.scrollWidth > element.clientWidth + 1;
@@ -49,11 +49,14 @@ for (const { locale, width, fontScale } of CONDITIONS) {
   test.describe(`${locale} at ${width} wide and ${fontScale * 100}% text`, () => {
     test.use({ locale, viewport: { width, height: 640 } });
 
+    // At 200%, a long German compound is wider than the phone and has to break.
     test('no screen overflows horizontally', async ({ page }) => {
       const app = await AppDriver.create(page, locale, fontScale);
       for (const stateName of CHECKED_STATES) {
         await SCREEN_STATES[stateName](app);
-        expect.soft(await page.evaluate(findOverflowingTexts), stateName).toEqual([]);
+        expect
+          .soft(await page.evaluate(findOverflowingTexts, fontScale > 1), stateName)
+          .toEqual([]);
       }
     });
   });

@@ -46,6 +46,7 @@ export const DrawRow = memo(function DrawRow({
   const situationTitle = draw.situationTitleSnapshot ?? translate('results.general');
   const title =
     draw.query === null ? situationTitle : translate('common.quoted', { text: draw.query });
+  const hasOwnTitle = draw.query !== null || draw.situationTitleSnapshot !== null;
   const details = [
     ...(draw.query === null ? [] : [situationTitle]),
     translate(`tone.${draw.tone}`),
@@ -62,7 +63,9 @@ export const DrawRow = memo(function DrawRow({
       >
         <View style={styles.titleRow}>
           <View style={styles.titles}>
-            <ThemedText variant="section">{title}</ThemedText>
+            <LocaleScope localeCode={hasOwnTitle ? draw.locale : localeCode}>
+              <ThemedText variant="section">{title}</ThemedText>
+            </LocaleScope>
             {/* Separate texts keep their order when their directions differ. */}
             <View style={styles.details}>
               {details.map((detail, index) => (

@@ -85,7 +85,12 @@ export function LocalePicker({
         }}
         onOpen={() => setDraft(selected)}
         onValueChange={handleValueChange}
-        pickerProps={{ accessibilityLabel: label, dropdownIconColor: TRANSPARENT, prompt: label }}
+        pickerProps={{
+          // TalkBack reads only this label, so it includes the value.
+          accessibilityLabel: `${label}, ${getOptionLabel(shown)}`,
+          dropdownIconColor: TRANSPARENT,
+          prompt: label,
+        }}
         placeholder={{}}
         style={{
           chevronContainer: styles.hiddenChevrons,

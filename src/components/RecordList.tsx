@@ -12,7 +12,7 @@ const BOTTOM_PADDING = 80;
 
 interface RecordListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'ListEmptyComponent' | 'ListHeaderComponent' | 'extraData'
+  'ListEmptyComponent' | 'ListHeaderComponent'
 > {
   records: Item[];
   columnCount?: number;

@@ -52,6 +52,7 @@ export function ReplyBubble({
       <Pressable
         accessibilityActions={onRemove ? [shareAction, removeAction] : [shareAction]}
         accessibilityLanguage={localeCode}
+        accessibilityRole="text"
         onAccessibilityAction={handleAccessibilityAction}
         onLongPress={() => shareText(text)}
         style={({ pressed }) => [styles.text, pressed && styles.textPressed]}

@@ -29,8 +29,8 @@ export function SearchField({
 }: SearchFieldProps): ReactNode {
   const { colors } = useTheme();
   const { fontFamily, fontSize } = getTextStyle('input', useScopeLocaleCode());
-  // Unlike `Text`, an Android input resolves `start` from the process's direction, not the layout's.
-  const textAlign = useScopeDirection() === 'rtl' ? 'right' : 'start';
+  // Unlike `Text`, an input does not take its alignment from the layout direction.
+  const textAlign = useScopeDirection() === 'rtl' ? 'right' : 'left';
   const [isFocused, setIsFocused] = useState(false);
   const isEmpty = inputProps.value === '';
 

@@ -41,7 +41,7 @@ test("the region picker lists the language's variants", async () => {
 test('a language without variants has no region picker', async () => {
   await renderSettings();
   await chooseOption('Language', 'de');
-  expect(screen.queryByLabelText(de.settings.region)).toBeNull();
+  expect(screen.queryByLabelText(new RegExp(`^${de.settings.region}`))).toBeNull();
 });
 
 test('choosing a region saves it', async () => {
