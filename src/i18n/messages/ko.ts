@@ -36,7 +36,7 @@ export const ko: Messages = {
       '맞는 상황이 없어요. 다른 단어를 입력하거나 ‘추천받기’를 눌러 기본 답장을 확인하세요.',
   },
   category: {
-    subtitle: '맞는 상황을 골라 주세요',
+    subtitle: '어떤 상황인지 골라 주세요',
     sensitive: '민감한 상황',
   },
   results: {
@@ -45,7 +45,7 @@ export const ko: Messages = {
     noMatch: '맞는 상황이 없어 기본 답장을 보여 드려요',
     respectfulNote: '조심스러운 상황이라 진지한 표현만 담았어요.',
     crisisNote:
-      '위험한 상황이거나 자신을 해치고 싶은 마음이 든다면, 긴급 전화나 믿을 수 있는 사람에게 연락해 주세요.',
+      '위험한 상황이거나 자신을 해치고 싶은 마음이 든다면, 긴급 전화로 도움을 요청하거나 믿을 수 있는 사람에게 알려 주세요.',
     drawAgain: '다른 답장 보기',
     alsoTry: '비슷한 상황',
     noReplies: '이 말투의 답장이 없어요. 다른 말투를 골라 보세요.',
@@ -62,7 +62,7 @@ export const ko: Messages = {
     empty: '아직 즐겨찾기가 없어요. 마음에 드는 답장의 하트를 눌러 보세요.',
     filterPlaceholder: '즐겨찾기 검색',
     allLanguages: '전체',
-    noResults: '검색어와 맞는 즐겨찾기가 없어요.',
+    noResults: '검색어에 맞는 즐겨찾기가 없어요.',
     clearFilters: '전체 보기',
     remove: '삭제',
     removeLabel: '즐겨찾기에서 {{number}}번 답장 삭제',
@@ -82,9 +82,9 @@ export const ko: Messages = {
     languageNote: '즐겨찾기와 최근 기록은 저장할 때의 언어로 유지돼요.',
     restartTitle: '앱을 다시 시작해 주세요',
     restartMessage:
-      '읽는 방향이 다른 언어예요. Wellput을 완전히 종료한 뒤 다시 열면 변경이 완료돼요.',
+      '글을 읽는 방향이 반대인 언어예요. Wellput을 완전히 종료한 뒤 다시 열면 적용돼요.',
     about: '앱 정보',
-    offlineTitle: '오프라인에서도 사용',
+    offlineTitle: '인터넷 없이도 사용 가능',
     offlineText: '모든 답장은 미리 작성되어 기기에 들어 있어요.',
     privacyTitle: '데이터 수집 없음',
     privacyText: '계정도, 광고도, 추적도 없어요. 저장한 내용은 이 기기에만 남아요.',
