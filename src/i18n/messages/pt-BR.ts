@@ -24,17 +24,17 @@ export const ptBR: Messages = {
   find: {
     title: 'O que você precisa dizer?',
     queryLabel: 'Palavras-chave',
-    queryPlaceholder: 'Ex.: “atraso reunião” ou “cancelar jantar”',
+    queryPlaceholder: 'Ex.: atraso reunião, cancelar jantar',
     draw: 'Sugerir',
     browse: 'Ou escolha uma situação',
     suggestions: 'Sugestões',
     noSuggestions:
       'Nada por enquanto. Tente outras palavras ou toque em Sugerir para ver respostas gerais.',
   },
-  category: { subtitle: 'Escolha a que combina', sensitive: 'Delicado' },
+  category: { subtitle: 'Escolha a sua situação', sensitive: 'Delicado' },
   results: {
     general: 'Respostas gerais',
-    closestMatch: 'Mais parecida:',
+    closestMatch: 'Situação mais próxima:',
     noMatch: 'Nada encontrado. Veja respostas gerais',
     respectfulNote: 'Aqui o tom é sempre respeitoso.',
     crisisNote:
@@ -45,7 +45,7 @@ export const ptBR: Messages = {
     announcement: 'Novas respostas: {{title}}',
   },
   reply: {
-    audienceHint: 'para o público certo',
+    audienceHint: 'para a pessoa certa',
     copy: 'Copiar',
     copyLabel: 'Copiar resposta {{number}}',
     favoriteLabel: 'Favoritar resposta {{number}}',
