@@ -28,7 +28,7 @@ export const it: Messages = {
   find: {
     title: 'Cosa devi dire?',
     queryLabel: 'Parole chiave',
-    queryPlaceholder: 'Es. «ritardo riunione» o «disdire cena»',
+    queryPlaceholder: 'Es. «in ritardo» o «disdire cena»',
     draw: 'Trova',
     browse: 'Oppure scegli una situazione',
     suggestions: 'Suggerimenti',
@@ -36,12 +36,12 @@ export const it: Messages = {
       'Ancora nessun risultato. Prova altre parole o tocca Trova per risposte generiche.',
   },
   category: {
-    subtitle: 'Scegli quella che fa per te',
+    subtitle: 'Scegli la tua situazione',
     sensitive: 'Delicata',
   },
   results: {
     general: 'Risposte generiche',
-    closestMatch: 'La più simile:',
+    closestMatch: 'Situazione più simile:',
     noMatch: 'Nessun risultato, ecco risposte generiche',
     respectfulNote: 'Qui il tono resta rispettoso.',
     crisisNote:
@@ -85,7 +85,7 @@ export const it: Messages = {
       "Questa lingua si legge nell'altra direzione. Chiudi del tutto Wellput e riaprila per completare il cambio.",
     about: 'Informazioni',
     offlineTitle: 'Funziona offline',
-    offlineText: 'Ogni risposta è scritta in anticipo ed è già sul tuo dispositivo.',
+    offlineText: 'Tutte le risposte sono già scritte e salvate sul tuo dispositivo.',
     privacyTitle: 'Nessun dato raccolto',
     privacyText:
       'Niente account, pubblicità o tracciamento. Ciò che salvi resta su questo dispositivo.',
@@ -99,7 +99,7 @@ export const it: Messages = {
     saveFailed: 'Impossibile salvare',
     shareFailed: 'Impossibile condividere',
     favoriteRemoved: 'Rimossa dai preferiti',
-    favoriteLimit: 'Preferiti al completo. Rimuovine uno per salvarne un altro.',
+    favoriteLimit: 'Hai troppi preferiti. Rimuovine uno per salvarne un altro.',
     undo: 'Annulla',
   },
   launch: {
