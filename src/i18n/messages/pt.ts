@@ -28,7 +28,7 @@ export const pt: Messages = {
   find: {
     title: 'O que precisas de dizer?',
     queryLabel: 'Palavras-chave',
-    queryPlaceholder: '«atraso reunião» ou «cancelar jantar»',
+    queryPlaceholder: 'Ex.: atraso reunião, cancelar jantar',
     draw: 'Sugerir',
     browse: 'Ou escolhe uma situação',
     suggestions: 'Sugestões',
@@ -41,7 +41,7 @@ export const pt: Messages = {
   },
   results: {
     general: 'Respostas gerais',
-    closestMatch: 'Mais parecido:',
+    closestMatch: 'Situação mais próxima:',
     noMatch: 'Sem resultados, a mostrar respostas gerais',
     respectfulNote: 'Aqui, as respostas mantêm um tom respeitoso.',
     crisisNote:
@@ -98,7 +98,7 @@ export const pt: Messages = {
     saveFailed: 'Não foi possível guardar',
     shareFailed: 'Não foi possível partilhar',
     favoriteRemoved: 'Removida dos favoritos',
-    favoriteLimit: 'Os favoritos estão cheios. Remove um para guardar outro.',
+    favoriteLimit: 'Limite de favoritos atingido. Remove um para guardar outro.',
     undo: 'Anular',
   },
   launch: {
