@@ -28,7 +28,7 @@ export const nl: Messages = {
   find: {
     title: 'Wat wil je zeggen?',
     queryLabel: 'Trefwoorden',
-    queryPlaceholder: 'Bijv. ‘te laat’ of ‘etentje afzeggen’',
+    queryPlaceholder: 'Bijv. ‘ziek’ of ‘etentje afzeggen’',
     draw: 'Zoeken',
     browse: 'Of kies een situatie',
     suggestions: 'Suggesties',
@@ -97,14 +97,14 @@ export const nl: Messages = {
     saveFailed: 'Bewaren mislukt',
     shareFailed: 'Delen mislukt',
     favoriteRemoved: 'Verwijderd uit favorieten',
-    favoriteLimit: 'Je favorieten zijn vol. Verwijder er eerst een.',
-    undo: 'Herstellen',
+    favoriteLimit: 'Je lijst met favorieten is vol. Verwijder er eerst een.',
+    undo: 'Herstel',
   },
   launch: {
     corruptTitle: 'Sommige gegevens zijn gewist',
     corruptMessage:
       'Een deel van je bewaarde gegevens was beschadigd en kon niet worden hersteld. De rest is veilig.',
-    readErrorTitle: 'Kan je gegevens niet openen',
+    readErrorTitle: 'Gegevens openen mislukt',
     readErrorMessage:
       'Er is niets verwijderd. Probeer het nog eens, of begin opnieuw om onleesbare gegevens te wissen.',
     startFresh: 'Opnieuw beginnen',
