@@ -41,11 +41,11 @@ export const pl: Messages = {
   },
   results: {
     general: 'Ogólne odpowiedzi',
-    closestMatch: 'Najbliższy wynik:',
+    closestMatch: 'Najlepiej pasuje:',
     noMatch: 'Brak wyników, oto ogólne odpowiedzi',
-    respectfulNote: 'Te odpowiedzi są wyważone i taktowne.',
+    respectfulNote: 'To delikatny temat, więc odpowiedzi są bez żartów.',
     crisisNote:
-      'Jeśli coś ci grozi lub myślisz o zrobieniu sobie krzywdy, zadzwoń pod numer alarmowy albo do zaufanej osoby.',
+      'Jeśli coś ci grozi lub myślisz o zrobieniu sobie krzywdy, zadzwoń pod numer alarmowy albo do kogoś, komu ufasz.',
     drawAgain: 'Pokaż inne',
     alsoTry: 'Zobacz też',
     noReplies: 'Brak odpowiedzi w tym tonie. Wybierz inny.',
@@ -101,10 +101,10 @@ export const pl: Messages = {
     undo: 'Cofnij',
   },
   launch: {
-    corruptTitle: 'Część danych zresetowano',
+    corruptTitle: 'Zresetowano część danych',
     corruptMessage:
       'Część zapisanych danych była uszkodzona i nie udało się jej odzyskać. Reszta jest bezpieczna.',
-    readErrorTitle: 'Nie udało się otworzyć danych',
+    readErrorTitle: 'Nie udało się wczytać danych',
     readErrorMessage:
       'Nic nie zostało usunięte. Spróbuj ponownie lub zacznij od nowa, aby skasować nieczytelne dane.',
     startFresh: 'Zacznij od nowa',
