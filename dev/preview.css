@@ -39,3 +39,12 @@ select {
   height: 100%;
   opacity: 0;
 }
+
+/*
+ * On a phone a covered screen keeps its layout. Here it gets `display: none`, so FlashList would
+ * measure every row as zero high and mount them all.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -24,7 +24,9 @@ function findOverflowingTexts(mayBreakWords: boolean): string[] {
 
   return [...document.querySelectorAll<HTMLElement>('[style*="font-size"]')]
     .filter(
-      element => element.checkVisibility() && getComputedStyle(element).textOverflow !== 'ellipsis'
+      element =>
+        element.checkVisibility({ visibilityProperty: true }) &&
+        getComputedStyle(element).textOverflow !== 'ellipsis'
     )
     .filter(element => {
       // Without this, a word that is too long for its box would wrap instead of overflowing.

@@ -58,3 +58,14 @@ for (const locale of ['en', 'ar']) {
     });
   });
 }
+
+test('2,000 favourites keep few rows mounted while Settings covers them', async ({ page }) => {
+  const app = await AppDriver.create(page, 'en');
+  await app.launch('sample=full');
+  await app.openTab('favorites');
+  await app.getRemoveButton(1).waitFor();
+  await app.openSettings();
+  await app.waitForAnimations();
+
+  expect(await page.locator('[aria-label^="Remove reply"]').count()).toBeLessThan(30);
+});

@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppNotices, ErrorBoundary } from './components';
-import { LocaleScope, useTheme } from './design';
+import { AppearanceProvider, LocaleScope, useTheme } from './design';
 import { RootNavigator } from './navigation';
 import { CrashScreen, ReadErrorScreen } from './screens';
 import { AppStoreContext, createAppStore, useAppStore } from './state';
@@ -36,17 +36,22 @@ function LaunchGate(): ReactNode {
   }
 }
 
-function LocalizedRoot(): ReactNode {
+function RootView(): ReactNode {
+  const { colors, isDark } = useTheme();
   const localeCode = useAppStore(state => state.locale.code);
   return (
-    <LocaleScope localeCode={localeCode} style={styles.fill}>
-      <LaunchGate />
-    </LocaleScope>
+    <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.background }]}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <SafeAreaProvider>
+        <LocaleScope localeCode={localeCode} style={styles.fill}>
+          <LaunchGate />
+        </LocaleScope>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
   );
 }
 
 export function App({ dependencies }: AppProps): ReactNode {
-  const { colors, isDark } = useTheme();
   const [store] = useState(() => createAppStore(dependencies));
 
   useEffect(() => {
@@ -57,14 +62,11 @@ export function App({ dependencies }: AppProps): ReactNode {
   }, [store]);
 
   return (
-    <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.background }]}>
-      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      <SafeAreaProvider>
-        <AppStoreContext value={store}>
-          <LocalizedRoot />
-        </AppStoreContext>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <AppStoreContext value={store}>
+      <AppearanceProvider>
+        <RootView />
+      </AppearanceProvider>
+    </AppStoreContext>
   );
 }
 

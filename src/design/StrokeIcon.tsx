@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { DIRECTIONAL_ICONS, ICONS, type IconName } from './icons';
 import { useScopeDirection } from './LocaleScope';
 import type { ColorName } from './tokens';
 import { useTheme } from './useTheme';
-
-/** Icons grow with the text beside them, up to what a touch target can hold. */
-const MAX_SCALE = 1.4;
+import { useWindowClass } from './useWindowClass';
 
 interface StrokeIconProps {
   name: IconName;
@@ -24,11 +22,11 @@ export function StrokeIcon({
 }: StrokeIconProps): ReactNode {
   const stroke = useTheme().colors[color];
   const isMirrored = useScopeDirection() === 'rtl' && DIRECTIONAL_ICONS.includes(name);
-  const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_SCALE);
+  const { iconScale } = useWindowClass();
   const Glyph = ICONS[name];
   return (
     <View aria-hidden style={isMirrored && styles.mirrored}>
-      <Glyph aria-hidden color={stroke} fill={isFilled ? stroke : 'none'} size={size * scale} />
+      <Glyph aria-hidden color={stroke} fill={isFilled ? stroke : 'none'} size={size * iconScale} />
     </View>
   );
 }

@@ -1,4 +1,5 @@
 export { ActionButton, type ActionButtonProps } from './ActionButton';
+export { AppearanceProvider } from './AppearanceProvider';
 export { ChipRow } from './ChipRow';
 export { FilterChip } from './FilterChip';
 export { IconButton } from './IconButton';

@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
 
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from './tokens';
 
@@ -7,9 +7,11 @@ export interface Theme {
   isDark: boolean;
 }
 
-const DARK_THEME: Theme = { colors: DARK_COLORS, isDark: true };
-const LIGHT_THEME: Theme = { colors: LIGHT_COLORS, isDark: false };
+export const DARK_THEME: Theme = { colors: DARK_COLORS, isDark: true };
+export const LIGHT_THEME: Theme = { colors: LIGHT_COLORS, isDark: false };
+
+export const ThemeContext = createContext(LIGHT_THEME);
 
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  return useContext(ThemeContext);
 }

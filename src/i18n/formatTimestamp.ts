@@ -13,7 +13,9 @@ export interface DayContext {
 }
 
 function parseTimestamp(timestamp: string, localeCode: string): DateTime {
-  return DateTime.fromISO(timestamp, { locale: DATE_LOCALES[localeCode] ?? localeCode });
+  return DateTime.fromMillis(Date.parse(timestamp), {
+    locale: DATE_LOCALES[localeCode] ?? localeCode,
+  });
 }
 
 export function formatTime(timestamp: string, localeCode: string): string {
@@ -23,9 +25,9 @@ export function formatTime(timestamp: string, localeCode: string): string {
 /** Avoids `toRelativeCalendar`, which is English-only without `Intl.RelativeTimeFormat`. */
 export function formatDay(timestamp: string, { localeCode, translate, today }: DayContext): string {
   const date = parseTimestamp(timestamp, localeCode);
-  const now = DateTime.fromISO(today);
-  if (date.hasSame(now, 'day')) return translate('common.today');
-  if (date.hasSame(now.minus({ days: 1 }), 'day')) return translate('common.yesterday');
+  const now = parseTimestamp(today, localeCode);
+  if (date.toISODate() === now.toISODate()) return translate('common.today');
+  if (date.toISODate() === now.minus({ days: 1 }).toISODate()) return translate('common.yesterday');
   return date.toLocaleString({
     day: 'numeric',
     month: 'short',

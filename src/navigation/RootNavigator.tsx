@@ -23,15 +23,11 @@ const FindStack = createNativeStackNavigator<FindStackParams>();
 const SCREEN_OPTIONS = { headerShown: false };
 
 function FindNavigator(): ReactNode {
-  const localeCode = useAppStore(state => state.locale.code);
   return (
     <FindStack.Navigator screenOptions={SCREEN_OPTIONS}>
-      {/* A new key removes these screens, which resets the stack when the language changes. */}
-      <FindStack.Group navigationKey={localeCode}>
-        <FindStack.Screen component={FindScreen} name="Find" />
-        <FindStack.Screen component={CategoryScreen} name="Category" />
-        <FindStack.Screen component={ResultsScreen} name="Results" />
-      </FindStack.Group>
+      <FindStack.Screen component={FindScreen} name="Find" />
+      <FindStack.Screen component={CategoryScreen} name="Category" />
+      <FindStack.Screen component={ResultsScreen} name="Results" />
     </FindStack.Navigator>
   );
 }
@@ -41,11 +37,15 @@ function renderTabBar(props: BottomTabBarProps): ReactNode {
 }
 
 function TabNavigator(): ReactNode {
+  const localeCode = useAppStore(state => state.locale.code);
   return (
     <Tabs.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
-      <Tabs.Screen component={FindNavigator} name="FindTab" />
-      <Tabs.Screen component={FavoritesScreen} name="FavoritesTab" />
-      <Tabs.Screen component={RecentScreen} name="RecentTab" />
+      {/* A new key recreates the tabs: Find resets, and the lists re-render only when next opened. */}
+      <Tabs.Group navigationKey={localeCode}>
+        <Tabs.Screen component={FindNavigator} name="FindTab" />
+        <Tabs.Screen component={FavoritesScreen} name="FavoritesTab" />
+        <Tabs.Screen component={RecentScreen} name="RecentTab" />
+      </Tabs.Group>
     </Tabs.Navigator>
   );
 }
