@@ -23,12 +23,12 @@ export const id: Messages = {
     practical: 'Lugas',
     playful: 'Jenaka',
     mix: 'Campur',
-    locked: 'Gaya dikunci: candaan tidak cocok untuk percakapan ini.',
+    locked: 'Gaya bahasa dikunci: candaan kurang pantas untuk situasi ini.',
   },
   find: {
     title: 'Mau bilang apa?',
     queryLabel: 'Kata kunci',
-    queryPlaceholder: 'Coba “telat rapat” atau “batal makan”',
+    queryPlaceholder: 'Misal: “telat rapat”, “batal makan”',
     draw: 'Tampilkan',
     browse: 'Atau pilih situasi',
     suggestions: 'Saran',
@@ -42,7 +42,7 @@ export const id: Messages = {
     general: 'Balasan umum',
     closestMatch: 'Paling mendekati:',
     noMatch: 'Tidak ada yang cocok, ini balasan umum',
-    respectfulNote: 'Kata-kata di sini dijaga tetap santun.',
+    respectfulNote: 'Balasan di sini sengaja dibuat santun.',
     crisisNote:
       'Jika kamu dalam bahaya atau terpikir untuk menyakiti diri, hubungi layanan darurat setempat atau orang yang kamu percaya.',
     drawAgain: 'Balasan lain',
@@ -78,7 +78,7 @@ export const id: Messages = {
     title: 'Pengaturan',
     language: 'Bahasa',
     region: 'Wilayah',
-    languageNote: 'Favorit dan riwayat tetap memakai bahasa saat disimpan.',
+    languageNote: 'Favorit dan riwayat tetap dalam bahasa aslinya.',
     restartTitle: 'Buka ulang aplikasi',
     restartMessage:
       'Bahasa ini dibaca dari arah sebaliknya. Tutup Wellput sepenuhnya, lalu buka lagi untuk menerapkannya.',
@@ -88,7 +88,7 @@ export const id: Messages = {
     privacyTitle: 'Tidak mengumpulkan data',
     privacyText: 'Tanpa akun, iklan, atau pelacakan. Yang kamu simpan tetap di perangkat ini.',
     audienceTitle: 'Kenali lawan bicaramu',
-    audienceText: 'Balasan jenaka cocok untuk yang satu selera humor. Kamu yang paling tahu.',
+    audienceText: 'Balasan jenaka cocok untuk orang yang sefrekuensi. Kamu yang paling tahu.',
   },
   toast: {
     copied: 'Disalin',
