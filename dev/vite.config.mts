@@ -30,7 +30,7 @@ const workletsPlugin: Plugin = {
       configFile: false,
       cwd: PROJECT_DIRECTORY,
       filename: id,
-      parserOpts: { plugins: ['jsx'] },
+      parserOpts: { plugins: /\.tsx?$/.test(id) ? ['jsx', 'typescript'] : ['jsx'] },
       plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
     });
     return result?.code ? { code: result.code, map: null } : null;
