@@ -45,7 +45,7 @@ export const es: Messages = {
     noMatch: 'Sin coincidencias: respuestas generales',
     respectfulNote: 'Estas respuestas mantienen un tono respetuoso.',
     crisisNote:
-      'Si estás en peligro o piensas en hacerte daño, contacta a los servicios de emergencia locales o a alguien de confianza.',
+      'Si estás en peligro o piensas en hacerte daño, llama a los servicios de emergencia o habla con alguien de confianza.',
     drawAgain: 'Ver otras',
     alsoTry: 'Prueba también',
     noReplies: 'No hay respuestas en este tono. Prueba otro.',
@@ -93,22 +93,22 @@ export const es: Messages = {
   },
   toast: {
     copied: 'Copiado',
-    copyFailed: 'No se pudo copiar',
-    saveFailed: 'No se pudo guardar',
-    shareFailed: 'No se pudo compartir',
-    favoriteRemoved: 'Se quitó de favoritos',
+    copyFailed: 'Error al copiar',
+    saveFailed: 'Error al guardar',
+    shareFailed: 'Error al compartir',
+    favoriteRemoved: 'Favorito eliminado',
     favoriteLimit: 'No caben más favoritos. Quita uno para guardar otro.',
     undo: 'Deshacer',
   },
   launch: {
-    corruptTitle: 'Se restablecieron algunos datos',
+    corruptTitle: 'Algunos datos restablecidos',
     corruptMessage:
-      'Parte de tus datos guardados estaba dañada y no se pudo recuperar. El resto está a salvo.',
-    readErrorTitle: 'No se pudieron abrir tus datos',
+      'Parte de tus datos guardados estaba dañada y no se puede recuperar. El resto está a salvo.',
+    readErrorTitle: 'No se pueden abrir tus datos',
     readErrorMessage:
       'No se ha borrado nada. Vuelve a intentarlo o empieza de cero para borrar lo que no se puede leer.',
     startFresh: 'Empezar de cero',
-    crashTitle: 'Algo salió mal',
+    crashTitle: 'Error inesperado',
     crashMessage: 'Tus favoritos y tu historial están a salvo.',
   },
 };
