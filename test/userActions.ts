@@ -4,7 +4,7 @@ import { Modal, Platform } from 'react-native';
 import { findLocale } from '../src/catalog';
 import { advanceTime } from './renderApp';
 
-export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export async function pressElement(element) {
   fireEvent.press(element);

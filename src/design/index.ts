@@ -5,7 +5,7 @@ export { FilterChip } from './FilterChip';
 export { IconButton } from './IconButton';
 export type { IconName } from './icons';
 export { IconTile } from './IconTile';
-export { LocaleScope, useScopeDirection, useScopeLocaleCode } from './LocaleScope';
+export { LocaleScope, useScopeDirection } from './LocaleScope';
 export { LogoMark } from './LogoMark';
 export { MessageDialog } from './MessageDialog';
 export { createEntrance, STANDARD_TIMING } from './motion';

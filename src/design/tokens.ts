@@ -53,7 +53,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, screen: 20, xl: 24, xxl: 
 export const radius = { bubbleTail: 6, sm: 10, md: 12, lg: 14, bubble: 18, pill: 999 };
 export const shadow = { raised: '0 1px 3px #00000026', floating: '0 6px 20px #00000047' };
 /** In milliseconds. */
-export const duration = { fast: 120, normal: 200, slow: 320, stagger: 50 };
+export const duration = { fast: 120, normal: 200, stagger: 50 };
 export const maxWidth = { dialog: 400, column: 760, page: 960 };
 
 export const TOUCH_TARGET = 48;

@@ -13,9 +13,7 @@ export type {
 export type {
   AppDependencies,
   Clipboard,
-  LayoutDirection,
   LocaleContentLoader,
-  ShareSheet,
   StorageKey,
   UserStore,
 } from './dependencies';

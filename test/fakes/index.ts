@@ -1,3 +1,3 @@
 export { createFakeDependencies, createSeededRandom, START_TIME } from './createFakeDependencies';
-export { FakeClipboard } from './FakeClipboard';
+
 export { FakeUserStore } from './FakeUserStore';
