@@ -41,7 +41,7 @@ export async function pickSituation(categoryTitle: string, situationTitle: strin
 /** Returns the native picker labelled `label`. On iOS, this opens its wheel. */
 async function openPicker(label: string) {
   if (Platform.OS === 'android') return screen.getByLabelText(new RegExp(`^${label}, `));
-  await press('combobox', label);
+  await pressButton(label);
   return screen.getByTestId('ios_picker');
 }
 

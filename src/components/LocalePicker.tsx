@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import PickerSelect from 'react-native-picker-select';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   radius,
@@ -40,6 +41,9 @@ export function LocalePicker({
   const [draft, setDraft] = useState<Locale | null>(null);
   const wasDonePressed = useRef(false);
   const shown = draft ?? selected;
+  // In landscape, the wheel's Done button would otherwise sit under the display cutout.
+  const insets = useSafeAreaInsets();
+  const toolbarStyle = { paddingHorizontal: spacing.md + Math.max(insets.left, insets.right) };
 
   async function commitOption(option: Locale): Promise<void> {
     if (option !== selected) await onSelect(option);
@@ -70,7 +74,10 @@ export function LocalePicker({
             {getOptionLabel(shown)}
           </ThemedText>
         </View>
-        <StrokeIcon name="choose" size={16} />
+        {/* Android's picker always draws its own arrow at this position. */}
+        <View style={Platform.OS === 'android' && styles.invisible}>
+          <StrokeIcon name="choose" size={16} />
+        </View>
       </View>
       <PickerSelect
         darkTheme={isDark}
@@ -88,16 +95,18 @@ export function LocalePicker({
         pickerProps={{
           // TalkBack reads only this label, so it includes the value.
           accessibilityLabel: `${label}, ${getOptionLabel(shown)}`,
-          dropdownIconColor: TRANSPARENT,
+          dropdownIconColor: colors.textMuted,
           prompt: label,
         }}
         placeholder={{}}
         style={{
-          chevronContainer: styles.hiddenChevrons,
+          chevronContainer: styles.invisible,
           done: { color: colors.accent },
           doneDark: { color: colors.accent },
           inputAndroid: styles.transparentInput,
           inputIOS: styles.transparentInput,
+          modalViewMiddle: toolbarStyle,
+          modalViewMiddleDark: toolbarStyle,
           viewContainer: StyleSheet.absoluteFill,
         }}
         // On iOS the inner input swallows the tap unless it ignores touches.
@@ -110,7 +119,7 @@ export function LocalePicker({
         touchableWrapperProps={{
           accessibilityLabel: label,
           accessibilityValue: { text: getOptionLabel(shown) },
-          accessibilityRole: 'combobox',
+          accessibilityRole: 'button',
           style: styles.fill,
         }}
         value={shown.code}
@@ -121,7 +130,7 @@ export function LocalePicker({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  hiddenChevrons: { opacity: 0 },
+  invisible: { opacity: 0 },
   row: {
     alignItems: 'center',
     borderRadius: radius.lg,

@@ -57,26 +57,28 @@ export function MessagePanel({
   return (
     <ScrollView
       alwaysBounceVertical={false}
-      contentContainerStyle={styles.panel}
+      contentContainerStyle={styles.container}
       keyboardShouldPersistTaps="handled"
     >
-      {hasRoomForIllustration && <BubbleIllustration icon={icon} iconColor={iconColor} />}
-      <ThemedText
-        isCentered
-        style={!isNarrow && styles.title}
-        variant={message ? 'subheading' : 'reply'}
-      >
-        {title}
-      </ThemedText>
-      {message !== undefined && (
-        <ThemedText color="textMuted" isCentered variant="body">
-          {message}
+      <View style={styles.panel}>
+        {hasRoomForIllustration && <BubbleIllustration icon={icon} iconColor={iconColor} />}
+        <ThemedText
+          isCentered
+          style={!isNarrow && styles.title}
+          variant={message ? 'subheading' : 'reply'}
+        >
+          {title}
         </ThemedText>
-      )}
-      <View style={styles.actions}>
-        {actions.map(action => (
-          <ActionButton key={action.label} {...action} />
-        ))}
+        {message !== undefined && (
+          <ThemedText color="textMuted" isCentered variant="body">
+            {message}
+          </ThemedText>
+        )}
+        <View style={styles.actions}>
+          {actions.map(action => (
+            <ActionButton key={action.label} {...action} />
+          ))}
+        </View>
       </View>
     </ScrollView>
   );
@@ -92,6 +94,7 @@ const styles = StyleSheet.create({
     transform: [{ rotate: '-7deg' }],
     width: 158,
   },
+  container: { flexGrow: 1, justifyContent: 'center' },
   frontBubble: {
     bottom: 0,
     end: 0,
@@ -107,9 +110,7 @@ const styles = StyleSheet.create({
   panel: {
     alignItems: 'center',
     alignSelf: 'center',
-    flexGrow: 1,
     gap: spacing.md,
-    justifyContent: 'center',
     maxWidth: maxWidth.dialog,
     padding: spacing.xxl,
     width: '100%',

@@ -12,7 +12,7 @@ interface ScreenHeaderProps {
   children?: ReactNode;
 }
 
-/** Drawn in JavaScript, because the native iOS header does not follow a live direction change. */
+/** Drawn in JavaScript, so that it wraps at large text sizes and mirrors with its `LocaleScope`. */
 export function ScreenHeader({ onBack, onOpenSettings, children }: ScreenHeaderProps): ReactNode {
   const translate = useTranslate();
   return (

@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, type ScrollViewInstance } from 'react-native';
+import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
 
 import { maxWidth, spacing, useWindowClass } from '../design';
 
@@ -17,7 +17,7 @@ export function ScrollPage({
   scrollResetKey,
   children,
 }: ScrollPageProps): ReactNode {
-  const { isWide, isShort } = useWindowClass();
+  const { isTablet } = useWindowClass();
   const scrollRef = useRef<ScrollViewInstance>(null);
   useScrollToTop(scrollRef);
   useEffect(() => {
@@ -25,17 +25,13 @@ export function ScrollPage({
   }, [scrollResetKey]);
 
   return (
-    <ScrollView
-      contentContainerStyle={[
-        styles.content,
-        { maxWidth: maxWidth[width] },
-        isWide && !isShort && styles.contentOnTablet,
-      ]}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      ref={scrollRef}
-    >
-      {children}
+    <ScrollView keyboardDismissMode="on-drag" keyboardShouldPersistTaps="handled" ref={scrollRef}>
+      {/* In a right-to-left layout, iOS ignores `alignSelf` on the content container itself. */}
+      <View
+        style={[styles.content, { maxWidth: maxWidth[width] }, isTablet && styles.contentOnTablet]}
+      >
+        {children}
+      </View>
     </ScrollView>
   );
 }

@@ -13,7 +13,7 @@ interface ChipRowProps {
 export function ChipRow({ label, role, children }: ChipRowProps): ReactNode {
   return (
     <ScrollView
-      aria-label={label}
+      accessibilityLabel={label}
       contentContainerStyle={styles.content}
       horizontal
       keyboardShouldPersistTaps="handled"
@@ -27,6 +27,11 @@ export function ChipRow({ label, role, children }: ChipRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.screen },
+  content: {
+    alignItems: 'center',
+    flexGrow: 1,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+  },
   row: { flexGrow: 0, marginHorizontal: -spacing.screen },
 });

@@ -6,6 +6,12 @@ import { radius, spacing } from './tokens';
 import { TouchTarget } from './TouchTarget';
 import { useTheme } from './useTheme';
 
+/**
+ * iOS measures a view in a right-to-left horizontal scroll view at the wrong x, so the slightest
+ * finger movement would cancel the press. A drag is still cancelled, by the scroll view.
+ */
+const PRESS_RETENTION_OFFSET = { top: 20, bottom: 30, left: 2000, right: 2000 };
+
 interface FilterChipProps {
   label: string;
   onPress: () => void;
@@ -22,6 +28,7 @@ export function FilterChip({ label, onPress, isSelected }: FilterChipProps): Rea
       aria-checked={isSelected}
       label={label}
       onPress={onPress}
+      pressRetentionOffset={PRESS_RETENTION_OFFSET}
       role={isSelected === undefined ? 'button' : 'radio'}
     >
       <View style={[styles.chip, { backgroundColor, borderColor }]}>

@@ -115,7 +115,7 @@ if (Platform.OS === 'ios') {
     await renderSettings();
     await turnWheel('Language', 'de');
     await closeWheel(screen.getByTestId('ios_modal_top'));
-    expect(screen.getByRole('combobox', { name: 'Language' })).toHaveAccessibilityValue({
+    expect(screen.getByRole('button', { name: 'Language' })).toHaveAccessibilityValue({
       text: 'English',
     });
   });
