@@ -24,6 +24,7 @@ function onFind(options: string, act: EnterState = async () => {}): EnterState {
 function onResults(options: string, act: EnterState = async () => {}): EnterState {
   return onFind(options, async app => {
     await app.drawQuery(getLateQuery(app));
+    await app.waitForAnimations();
     await act(app);
   });
 }

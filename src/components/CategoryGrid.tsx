@@ -20,17 +20,17 @@ function CategoryTile({
   category: CatalogCategory;
   onPress: () => void;
 }): ReactNode {
-  const { isWide, isShort } = useWindowClass();
+  const { isTablet } = useWindowClass();
   return (
     <TouchTarget label={category.title} onPress={onPress} style={styles.fill}>
-      <Surface style={[styles.tile, isWide && !isShort && styles.tileOnTablet]}>
+      <Surface style={[styles.tile, isTablet && styles.tileOnTablet]}>
         <View style={styles.tileTop}>
           <IconTile color={CATEGORY_COLORS[category.id]} icon={category.id} />
           <ThemedText color="textMuted" variant="caption">
             {category.situations.length}
           </ThemedText>
         </View>
-        <ThemedText variant={isWide ? 'bodyStrong' : 'label'}>{category.title}</ThemedText>
+        <ThemedText variant={isTablet ? 'bodyStrong' : 'label'}>{category.title}</ThemedText>
       </Surface>
     </TouchTarget>
   );

@@ -23,6 +23,11 @@ interface DrawRowProps {
   onToggle: (drawId: string) => void;
 }
 
+/** Keeps the order of joined texts when their directions differ. */
+function isolateDirection(text: string): string {
+  return `\u2068${text}\u2069`;
+}
+
 function ExpandChevron({ isExpanded }: { isExpanded: boolean }): ReactNode {
   const rotationStyle = useAnimatedStyle(() => ({
     transform: [{ rotate: withTiming(isExpanded ? '180deg' : '0deg', STANDARD_TIMING) }],
@@ -66,14 +71,9 @@ export const DrawRow = memo(function DrawRow({
             <LocaleScope localeCode={hasOwnTitle ? draw.locale : localeCode}>
               <ThemedText variant="section">{title}</ThemedText>
             </LocaleScope>
-            {/* Separate texts keep their order when their directions differ. */}
-            <View style={styles.details}>
-              {details.map((detail, index) => (
-                <ThemedText color="textMuted" key={index} variant="caption">
-                  {index < details.length - 1 ? `${detail}\u00a0·` : detail}
-                </ThemedText>
-              ))}
-            </View>
+            <ThemedText color="textMuted" variant="caption">
+              {details.map(isolateDirection).join(' · ')}
+            </ThemedText>
           </View>
           <ExpandChevron isExpanded={isExpanded} />
         </View>
@@ -107,7 +107,7 @@ export const DrawRow = memo(function DrawRow({
 const styles = StyleSheet.create({
   cards: { gap: spacing.sm, paddingHorizontal: spacing.sm },
   deleteRow: { alignItems: 'center', marginTop: -spacing.sm },
-  details: { columnGap: spacing.xs, flexDirection: 'row', flexWrap: 'wrap' },
+
   previews: { gap: 2 },
   summary: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: 14 },
   titleRow: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },

@@ -35,7 +35,7 @@ export function ReplyBubble({
   buttons,
   onRemove,
 }: ReplyBubbleProps): ReactNode {
-  const { isNarrow } = useWindowClass();
+  const { isNarrow, isTablet } = useWindowClass();
   const translate = useTranslate();
   const shareText = useAppStore(state => state.shareText);
 
@@ -58,7 +58,7 @@ export function ReplyBubble({
         style={({ pressed }) => [styles.text, pressed && styles.textPressed]}
       >
         <LocaleScope localeCode={localeCode}>
-          <ThemedText variant="reply">{text}</ThemedText>
+          <ThemedText variant={isTablet ? 'replyLarge' : 'reply'}>{text}</ThemedText>
         </LocaleScope>
       </Pressable>
       <View style={isNarrow ? styles.footerStacked : styles.footer}>

@@ -1,15 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  RowGroup,
-  spacing,
-  StatusBadge,
-  StrokeIcon,
-  ThemedText,
-  TouchTarget,
-  useWindowClass,
-} from '../design';
+import { RowGroup, spacing, StatusBadge, StrokeIcon, ThemedText, TouchTarget } from '../design';
 import { selectCatalog, useAppStore, useTranslate } from '../state';
 import type { Situation } from '../types';
 
@@ -27,14 +19,13 @@ interface SituationRowProps {
 }
 
 function SituationRow({ situation, categoryTitle, onPress }: SituationRowProps): ReactNode {
-  const { isCompact } = useWindowClass();
   const translate = useTranslate();
   const marker = situation.sensitive ? translate('category.sensitive') : undefined;
   const label = [situation.title, categoryTitle, marker].filter(Boolean).join(', ');
   return (
     <TouchTarget label={label} onPress={onPress} style={styles.row}>
-      <View style={[styles.content, !isCompact && styles.contentInline]}>
-        <View style={!isCompact && styles.titles}>
+      <View style={styles.content}>
+        <View style={styles.titles}>
           <ThemedText variant="body">{situation.title}</ThemedText>
           {categoryTitle !== undefined && (
             <ThemedText color="textMuted" variant="caption">
@@ -42,11 +33,7 @@ function SituationRow({ situation, categoryTitle, onPress }: SituationRowProps):
             </ThemedText>
           )}
         </View>
-        {marker !== undefined && (
-          <View style={styles.marker}>
-            <StatusBadge color="sensitive" icon="sensitive" label={marker} />
-          </View>
-        )}
+        {marker !== undefined && <StatusBadge color="sensitive" icon="sensitive" label={marker} />}
       </View>
       <StrokeIcon name="forward" size={18} />
     </TouchTarget>
@@ -79,9 +66,15 @@ export function SituationList({
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, gap: 6 },
-  contentInline: { alignItems: 'center', flexDirection: 'row' },
-  marker: { flexDirection: 'row' },
+  // The marker wraps below a title that needs the whole line.
+  content: {
+    alignItems: 'center',
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 6,
+    justifyContent: 'space-between',
+  },
   row: {
     alignItems: 'center',
     flexDirection: 'row',
@@ -91,5 +84,5 @@ const styles = StyleSheet.create({
     paddingStart: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  titles: { flex: 1 },
+  titles: { maxWidth: '100%' },
 });

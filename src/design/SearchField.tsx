@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { IconButton } from './IconButton';
 import { useScopeDirection, useScopeLocaleCode } from './LocaleScope';
@@ -9,6 +9,7 @@ import { ThemedText } from './ThemedText';
 import { radius, spacing } from './tokens';
 import { getTextStyle } from './typography';
 import { useTheme } from './useTheme';
+import { useWindowClass } from './useWindowClass';
 
 interface SearchFieldProps extends Pick<
   TextInputProps,
@@ -28,6 +29,7 @@ export function SearchField({
   ...inputProps
 }: SearchFieldProps): ReactNode {
   const { colors } = useTheme();
+  const { isCompact } = useWindowClass();
   const { fontFamily, fontSize } = getTextStyle('input', useScopeLocaleCode());
   // Unlike `Text`, an input does not take its alignment from the layout direction.
   const textAlign = useScopeDirection() === 'rtl' ? 'right' : 'left';
@@ -41,7 +43,12 @@ export function SearchField({
       <View style={styles.inputFrame}>
         {/* A native placeholder is cut off at one line; this one wraps in a long language or at large text. */}
         {isEmpty && (
-          <ThemedText aria-hidden color="textMuted" style={styles.placeholder} variant="input">
+          <ThemedText
+            aria-hidden
+            color="textMuted"
+            style={styles.placeholder}
+            variant={isCompact ? 'caption' : 'input'}
+          >
             {placeholder}
           </ThemedText>
         )}
@@ -50,7 +57,8 @@ export function SearchField({
           aria-label={label}
           autoCapitalize="none"
           autoComplete="off"
-          cursorColor={colors.accent}
+          // Android takes its caret and highlight from the native theme's accent.
+          selectionColor={Platform.OS === 'ios' ? colors.accent : undefined}
           onBlur={() => setIsFocused(false)}
           onFocus={() => setIsFocused(true)}
           role="searchbox"

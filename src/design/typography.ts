@@ -24,6 +24,7 @@ const TEXT_VARIANTS = {
   subheading: { fontSize: 20, lineHeight: 25, weight: 800, letterSpacing: -0.4 },
   section: { fontSize: 16, lineHeight: 21, weight: 800, letterSpacing: -0.2 },
   reply: { fontSize: 17, lineHeight: 24, weight: 500, letterSpacing: -0.2 },
+  replyLarge: { fontSize: 20, lineHeight: 28, weight: 500, letterSpacing: -0.3 },
   body: { fontSize: 16, lineHeight: 22, weight: 500, letterSpacing: -0.1 },
   bodyStrong: { fontSize: 16, lineHeight: 22, weight: 600, letterSpacing: -0.1 },
   input: { fontSize: 16, lineHeight: 22, weight: 400, letterSpacing: -0.2 },

@@ -10,6 +10,9 @@ const MAX_ICON_SCALE = 1.4;
 export interface WindowClass {
   /** A tablet, or a phone in landscape: room for two columns. */
   isWide: boolean;
+  /** Wide and also tall: room for larger text and tiles. */
+  isTablet: boolean;
+  isLandscape: boolean;
   /** A small phone or larger text: decoration yields to labels. */
   isCompact: boolean;
   /** Very large text: rows of controls become columns. */
@@ -23,11 +26,15 @@ export interface WindowClass {
 /** Measures the window in units of text size, so larger text counts as a smaller window. */
 export function classifyWindow(width: number, height: number, fontScale: number): WindowClass {
   const scale = Math.max(1, fontScale);
+  const isWide = width / scale >= MIN_WIDE_WIDTH;
+  const isShort = height / scale < MIN_REGULAR_HEIGHT;
   return {
-    isWide: width / scale >= MIN_WIDE_WIDTH,
+    isWide,
+    isTablet: isWide && !isShort,
+    isLandscape: width > height,
     isCompact: width / scale < MIN_REGULAR_WIDTH,
     isNarrow: width / scale < MIN_COMPACT_WIDTH,
-    isShort: height / scale < MIN_REGULAR_HEIGHT,
+    isShort,
     iconScale: Math.min(scale, MAX_ICON_SCALE),
   };
 }

@@ -85,7 +85,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
 const styles = StyleSheet.create({
   bar: { alignItems: 'center', borderTopWidth: 1 },
-  tab: { alignItems: 'center', flex: 1, gap: 3, paddingBottom: spacing.xs, paddingTop: spacing.sm },
-  tabInline: { flexDirection: 'row', gap: spacing.sm, paddingTop: spacing.xs },
+  tab: { alignItems: 'center', flex: 1, gap: 3, paddingVertical: 6 },
+  tabInline: { flexDirection: 'row', gap: spacing.sm },
   tabs: { flexDirection: 'row', maxWidth: maxWidth.column, width: '100%' },
 });

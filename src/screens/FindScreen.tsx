@@ -7,7 +7,7 @@ import { useAppStore, useTranslate } from '../state';
 import { useScreenNavigation } from './useScreenNavigation';
 
 export function FindScreen(): ReactNode {
-  const { isWide, isCompact } = useWindowClass();
+  const { isTablet, isCompact } = useWindowClass();
   const phoneTitleVariant = isCompact ? 'subheading' : 'title';
   const translate = useTranslate();
   const { openCategory, openResults, openSettings } = useScreenNavigation();
@@ -27,7 +27,7 @@ export function FindScreen(): ReactNode {
       }
     >
       <ScrollPage>
-        <ThemedText role="heading" variant={isWide ? 'display' : phoneTitleVariant}>
+        <ThemedText role="heading" variant={isTablet ? 'display' : phoneTitleVariant}>
           {translate('find.title')}
         </ThemedText>
         <QueryPanel

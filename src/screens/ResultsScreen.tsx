@@ -18,7 +18,7 @@ import { useScreenNavigation } from './useScreenNavigation';
 
 export function ResultsScreen(): ReactNode {
   const { colors } = useTheme();
-  const { isWide, isShort } = useWindowClass();
+  const { isWide, isLandscape, isShort } = useWindowClass();
   const translate = useTranslate();
   const { goBack, openSettings } = useScreenNavigation();
   const result = useAppStore(state => state.result);
@@ -26,7 +26,8 @@ export function ResultsScreen(): ReactNode {
   if (!result) return null;
 
   const { draw, match } = result;
-  const areControlsPinned = !isWide && !isShort;
+  const hasTwoColumns = isWide && isLandscape;
+  const areControlsPinned = !hasTwoColumns && !isShort;
   const controls = <DrawControls isToneLocked={isSensitiveMatch(match)} />;
 
   return (
@@ -44,16 +45,16 @@ export function ResultsScreen(): ReactNode {
         </ScreenHeader>
       }
     >
-      <ScrollPage scrollResetKey={draw.id} width={isWide ? 'page' : 'column'}>
+      <ScrollPage scrollResetKey={draw.id} width={hasTwoColumns ? 'page' : 'column'}>
         <ResultHeading result={result} />
-        <View style={isWide ? styles.columns : styles.stack}>
-          <View style={[styles.stack, isWide && styles.cardColumn]}>
+        <View style={hasTwoColumns ? styles.columns : styles.stack}>
+          <View style={[styles.stack, hasTwoColumns && styles.cardColumn]}>
             <ReplyCardList draw={draw} />
             {draw.replyIds.length === 0 && (
               <NoticeBanner color="accent" icon="noResults" text={translate('results.noReplies')} />
             )}
           </View>
-          <View style={[styles.stack, isWide && styles.controlColumn]}>
+          <View style={[styles.stack, hasTwoColumns && styles.controlColumn]}>
             {!areControlsPinned && controls}
             <AlternativeList match={match} />
           </View>
