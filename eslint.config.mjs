@@ -68,7 +68,13 @@ export default defineConfig(
   js.configs.recommended,
   typescript.configs.recommended,
   reactHooks.configs.flat.recommended,
-  { rules: { eqeqeq: 'error', '@typescript-eslint/consistent-type-imports': 'error' } },
+  {
+    rules: {
+      curly: ['error', 'multi-line'],
+      eqeqeq: 'error',
+      '@typescript-eslint/consistent-type-imports': 'error',
+    },
+  },
   {
     files: ['*.js'],
     languageOptions: { globals: globals.node, parserOptions: { ecmaFeatures: { jsx: true } } },

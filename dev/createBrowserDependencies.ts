@@ -8,8 +8,9 @@ import { previewOptions } from './previewOptions';
 const DIRECTION_KEY = 'direction';
 
 function throwIfFailing(operation: 'load' | 'save' | 'copy' | 'share' | 'content'): void {
-  if (previewOptions.failingOperations.includes(operation))
+  if (previewOptions.failingOperations.includes(operation)) {
     throw new Error(`The address contains fail=${operation}`);
+  }
 }
 
 function parseDeviceLocale(languageTag: string): DeviceLocale {

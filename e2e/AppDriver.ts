@@ -63,8 +63,9 @@ export class AppDriver {
     const situation = this.catalog.searchIndex.situations.find(
       ({ id }) => id.replace(/^\w+-/, '') === key
     );
-    if (!situation)
+    if (!situation) {
       throw new Error(`${this.catalog.localeCode} has no situation with key "${key}"`);
+    }
     return situation;
   }
 

@@ -51,8 +51,9 @@ function* checkNearDuplicates(file: ContentFile): Iterable<ContentError> {
     }
     for (const [earlier, sharedCount] of sharedCounts) {
       const similarity = sharedCount / (entry.trigramCount + earlier.trigramCount - sharedCount);
-      if (similarity >= NEAR_DUPLICATE_SIMILARITY)
+      if (similarity >= NEAR_DUPLICATE_SIMILARITY) {
         yield { id, message: `duplicates or nearly duplicates ${earlier.id}` };
+      }
     }
   }
 }
@@ -67,8 +68,9 @@ function* checkOpenings(file: ContentFile): Iterable<ContentError> {
     const opening = isUnspaced
       ? words.join('').slice(0, UNSPACED_OPENING_LENGTH)
       : words.slice(0, OPENING_WORD_COUNT).join(' ');
-    if (incrementCount(localeCounts, opening) > maxCount)
+    if (incrementCount(localeCounts, opening) > maxCount) {
       yield { id, message: `more than ${maxCount} replies open with "${opening}"` };
+    }
     if (
       incrementCount(situationCounts, `${situationId} ${opening}`) > MAX_OPENING_COUNT_PER_SITUATION
     ) {

@@ -20,8 +20,9 @@ function* checkIds({ locale, own }: ContentFile): Iterable<ContentError> {
     ...own.replies,
   ]) {
     if (seenIds.has(id)) yield { id, message: 'duplicate id' };
-    if (recordLocale !== locale.code)
+    if (recordLocale !== locale.code) {
       yield { id, message: `locale is "${recordLocale}", expected "${locale.code}"` };
+    }
     seenIds.add(id);
   }
   for (const { id, categoryId } of own.situations) {
@@ -34,21 +35,25 @@ function* checkReferences({ merged }: ContentFile): Iterable<ContentError> {
   const situationIds = new Set(merged.situations.map(({ id }) => id));
   const listedIds = new Set(merged.situations.flatMap(({ relatedIds }) => relatedIds));
   for (const id of CATEGORY_IDS) {
-    if (!merged.categories.some(category => category.id === id))
+    if (!merged.categories.some(category => category.id === id)) {
       yield { id, message: 'category is missing' };
+    }
   }
   for (const { id, relatedIds } of merged.situations) {
-    if (relatedIds.length < 2 || relatedIds.length > 4)
+    if (relatedIds.length < 2 || relatedIds.length > 4) {
       yield { id, message: `has ${relatedIds.length} relatedIds, expected 2 to 4` };
+    }
     if (!listedIds.has(id)) yield { id, message: "is in no other situation's relatedIds" };
     for (const relatedId of relatedIds) {
-      if (relatedId === id || !situationIds.has(relatedId))
+      if (relatedId === id || !situationIds.has(relatedId)) {
         yield { id, message: `invalid related id "${relatedId}"` };
+      }
     }
   }
   for (const { id, situationId } of merged.replies) {
-    if (situationId !== null && !situationIds.has(situationId))
+    if (situationId !== null && !situationIds.has(situationId)) {
       yield { id, message: `unknown situationId "${situationId}"` };
+    }
   }
 }
 
@@ -57,18 +62,20 @@ function* checkSituationCounts({ locale, merged }: ContentFile): Iterable<Conten
     const id = `${locale.baseLanguage}-${key}`;
     const situation = merged.situations.find(candidate => candidate.id === id);
     if (!situation) yield { id, message: 'core situation is missing' };
-    else if (situation.sensitive !== (kind === 'sensitive'))
+    else if (situation.sensitive !== (kind === 'sensitive')) {
       yield { id, message: `must be ${kind}` };
+    }
   }
   const minCount =
     Object.keys(coreSituations).length +
     MIN_LOCAL_SITUATION_COUNT +
     (locale.isComplete ? 0 : MIN_REGIONAL_SITUATION_COUNT);
-  if (merged.situations.length < minCount)
+  if (merged.situations.length < minCount) {
     yield {
       id: 'situations',
       message: `has ${merged.situations.length} records, expected at least ${minCount}`,
     };
+  }
 }
 
 function* checkToneCounts(
@@ -78,8 +85,9 @@ function* checkToneCounts(
 ): Iterable<ContentError> {
   for (const [tone, minCount] of Object.entries(MIN_REPLY_COUNTS[kind])) {
     const count = replies.filter(reply => reply.tone === tone).length;
-    if (count < minCount)
+    if (count < minCount) {
       yield { id, message: `has ${count} ${tone} replies, expected at least ${minCount}` };
+    }
   }
 }
 
@@ -93,8 +101,9 @@ function* checkReplyCounts({ merged }: ContentFile): Iterable<ContentError> {
     const replies = merged.replies.filter(reply => reply.situationId === id);
     yield* checkToneCounts(id, replies, sensitive ? 'sensitive' : 'ordinary');
     for (const reply of replies) {
-      if (sensitive && reply.tone === 'playful')
+      if (sensitive && reply.tone === 'playful') {
         yield { id: reply.id, message: 'playful reply in a sensitive situation' };
+      }
     }
   }
 }
@@ -103,13 +112,16 @@ function* checkKeywords({ locale, own, merged }: ContentFile): Iterable<ContentE
   const minCount = locale.baseLanguage === 'en' ? 60 : 40;
   for (const { id, keywords } of own.situations) {
     const phraseCount = keywords.filter(keyword => keyword.includes(' ')).length;
-    if (keywords.length < minCount)
+    if (keywords.length < minCount) {
       yield { id, message: `has ${keywords.length} keywords, expected at least ${minCount}` };
-    if (phraseCount < MIN_PHRASE_COUNT)
+    }
+    if (phraseCount < MIN_PHRASE_COUNT) {
       yield { id, message: `has ${phraseCount} phrases, expected at least ${MIN_PHRASE_COUNT}` };
+    }
     if (new Set(keywords).size < keywords.length) yield { id, message: 'repeats a keyword' };
-    if (keywords.some(keyword => keyword.includes('\n')))
+    if (keywords.some(keyword => keyword.includes('\n'))) {
       yield { id, message: 'a keyword contains a line feed' };
+    }
   }
   for (const id of ['stopWords', 'sensitiveTerms', 'sensitiveExceptions', 'crisisTerms'] as const) {
     if (merged[id].length === 0) yield { id, message: 'is empty' };
@@ -119,8 +131,9 @@ function* checkKeywords({ locale, own, merged }: ContentFile): Iterable<ContentE
 function* checkRegionalCoverage({ locale, own, merged }: ContentFile): Iterable<ContentError> {
   if (locale.isComplete) {
     for (const record of [...merged.categories, ...merged.situations, ...merged.replies]) {
-      if (record.locale !== locale.code)
+      if (record.locale !== locale.code) {
         yield { id: record.id, message: `shows the wording of "${record.locale}"` };
+      }
     }
   } else if (own.replies.length < MIN_REGIONAL_REPLY_COUNT) {
     yield {

@@ -45,10 +45,12 @@ function* checkCharacters({ locale, own }: ContentFile): Iterable<ContentError> 
   }));
   for (const { id, text } of [...titles, ...own.replies]) {
     if (text === '') yield { id, message: 'text is empty' };
-    if (PLACEHOLDER.test(text))
+    if (PLACEHOLDER.test(text)) {
       yield { id, message: `contains a placeholder or gender slash: ${text}` };
-    if (IRREGULAR_WHITESPACE.test(text))
+    }
+    if (IRREGULAR_WHITESPACE.test(text)) {
       yield { id, message: 'contains irregular whitespace or a direction mark' };
+    }
     if (!isInOwnScript(text, locale)) yield { id, message: `is in the wrong script: ${text}` };
   }
 }
@@ -59,8 +61,9 @@ function* checkLengths({ own, merged }: ContentFile): Iterable<ContentError> {
   );
   for (const { id, situationId, text } of own.replies) {
     const maxLength = sensitiveIds.has(situationId) ? MAX_SENSITIVE_REPLY_LENGTH : MAX_REPLY_LENGTH;
-    if (text.length > maxLength)
+    if (text.length > maxLength) {
       yield { id, message: `has ${text.length} characters, expected at most ${maxLength}` };
+    }
   }
 }
 

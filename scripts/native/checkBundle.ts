@@ -21,7 +21,8 @@ export function checkBundle(sourceMap: SourceMap, bytecodeBytes: number): string
     .filter(source => FORBIDDEN_SOURCES.test(source))
     .map(source => `contains ${source}`);
   if (!sources.includes('src/App.tsx')) errors.push('its source map does not list src/App.tsx');
-  if (bytecodeBytes > MAX_BYTECODE_BYTES)
+  if (bytecodeBytes > MAX_BYTECODE_BYTES) {
     errors.push(`bytecode is ${bytecodeBytes} bytes, expected at most ${MAX_BYTECODE_BYTES}`);
+  }
   return errors;
 }

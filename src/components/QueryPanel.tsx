@@ -30,13 +30,12 @@ const StoredToneSelector = memo(function StoredToneSelector(): ReactNode {
   return <ToneSelector onSelectTone={setTone} tone={tone} />;
 });
 
-function Suggestions({
-  match,
-  onSelect,
-}: {
+interface SuggestionsProps {
   match: SituationMatch;
   onSelect: QueryPanelProps['onSelectSuggestion'];
-}): ReactNode {
+}
+
+function Suggestions({ match, onSelect }: SuggestionsProps): ReactNode {
   const translate = useTranslate();
   if (!match.situation) {
     return (

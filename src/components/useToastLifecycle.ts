@@ -19,8 +19,9 @@ function useIsScreenReaderEnabled(): boolean {
 }
 
 function getTimeout(toast: ToastMessage, isScreenReaderEnabled: boolean): number {
-  if (toast.removedFavorite)
+  if (toast.removedFavorite) {
     return isScreenReaderEnabled ? SCREEN_READER_UNDO_TIMEOUT_MS : UNDO_TIMEOUT_MS;
+  }
   return toast.kind === 'copied' ? CONFIRMATION_TIMEOUT_MS : ERROR_TIMEOUT_MS;
 }
 

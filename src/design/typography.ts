@@ -49,8 +49,9 @@ const SYSTEM_FONT_LINE_HEIGHTS: Record<string, number> = {
 export function getTextStyle(variant: TextVariant, localeCode: string): TextStyle {
   const { fontSize, lineHeight, weight, letterSpacing }: TextMetrics = TEXT_VARIANTS[variant];
   const minLineHeight = SYSTEM_FONT_LINE_HEIGHTS[getBaseLanguage(localeCode)];
-  if (minLineHeight === undefined)
+  if (minLineHeight === undefined) {
     return { fontFamily: INTER_FAMILIES[weight], fontSize, letterSpacing, lineHeight };
+  }
   return {
     fontSize,
     fontWeight: weight,

@@ -22,8 +22,9 @@ function FavoriteList(): ReactNode {
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const languages = useMemo(() => listFavoriteLanguages(favorites), [favorites]);
   // Removing the last favourite of a language removes its chip, which must not stay selected.
-  if (filter.language !== null && !languages.includes(filter.language))
+  if (filter.language !== null && !languages.includes(filter.language)) {
     setFilter({ ...filter, language: null });
+  }
   const visibleFavorites = useMemo(() => filterFavorites(favorites, filter), [favorites, filter]);
 
   return (

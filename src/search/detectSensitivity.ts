@@ -39,9 +39,9 @@ export function buildTermIndex(content: LocaleContent, rules: LanguageRules): Te
   insertTerms(content.crisisTerms).forEach(node => node.values.push('crisis'));
   const homographs: string[] = [];
   insertTerms(content.sensitiveExceptions).forEach((node, index) => {
-    if (node.values.some(kind => kind !== 'exception'))
+    if (node.values.some(kind => kind !== 'exception')) {
       homographs.push(content.sensitiveExceptions[index]!);
-    else node.values.push('exception');
+    } else node.values.push('exception');
   });
   return { trie, homographs };
 }

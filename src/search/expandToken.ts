@@ -58,8 +58,9 @@ export function findTypoCorrections(index: SearchIndex, token: string): string[]
 }
 
 export function expandToken(index: SearchIndex, token: string): Expansion {
-  if (index.keywords.children?.get(token)?.values.length)
+  if (index.keywords.children?.get(token)?.values.length) {
     return { words: [token], isCorrected: false };
+  }
 
   const completions = findCompletions(index, token);
   if (completions.length > 0) return { words: completions, isCorrected: false };

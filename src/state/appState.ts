@@ -110,7 +110,8 @@ export interface SliceContext {
 }
 
 export function selectCatalog(state: AppState): Catalog {
-  if (!state.catalog)
+  if (!state.catalog) {
     throw new Error(`catalog is null while launchStatus is "${state.launchStatus}"`);
+  }
   return state.catalog;
 }

@@ -2,7 +2,6 @@ import { loadCatalog, resolveLocale } from '../catalog';
 import { getTextDirection, loadTranslate } from '../i18n';
 import { loadUserData } from '../storage';
 import type { LaunchSlice, SliceContext } from './appState';
-
 import { createEmptyUserData } from './userDataSlice';
 
 export function createLaunchSlice({ set, get, dependencies }: SliceContext): LaunchSlice {

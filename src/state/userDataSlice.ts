@@ -27,6 +27,7 @@ export function createUserDataSlice({ set, get, dependencies }: SliceContext): U
           get().showToast({ kind: 'saveFailed' });
           return false;
         }
+        // A record saved just after midnight must be labelled "Today".
         get().refreshToday();
         set({ [key]: value });
         return true;
