@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 
 import {
   FavoriteFilters,
@@ -25,7 +25,12 @@ function FavoriteList(): ReactNode {
   if (filter.language !== null && !languages.includes(filter.language)) {
     setFilter({ ...filter, language: null });
   }
-  const visibleFavorites = useMemo(() => filterFavorites(favorites, filter), [favorites, filter]);
+  // The field and chips respond first; the list follows.
+  const appliedFilter = useDeferredValue(filter);
+  const visibleFavorites = useMemo(
+    () => filterFavorites(favorites, appliedFilter),
+    [favorites, appliedFilter]
+  );
 
   return (
     <RecordList
