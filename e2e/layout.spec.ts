@@ -81,3 +81,25 @@ test('every control is at least 48 by 48', async ({ page }) => {
     expect.soft(smallControls, stateName).toEqual([]);
   }
 });
+
+test.describe('on a tablet', () => {
+  test.use({ viewport: { width: 820, height: 1180 } });
+
+  test('no favourite covers the buttons of another after a removal', async ({ page }) => {
+    const app = await AppDriver.create(page, 'en');
+    await SCREEN_STATES['favorites-undo'](app);
+    await app.waitForAnimations();
+
+    const coveredButtons = await page
+      .getByRole('button', { name: /^Copy reply [1-4]$/ })
+      .evaluateAll(buttons =>
+        buttons
+          .filter(button => {
+            const { x, bottom } = button.getBoundingClientRect();
+            return !button.contains(document.elementFromPoint(x + 1, bottom - 1));
+          })
+          .map(button => button.ariaLabel)
+      );
+    expect(coveredButtons).toEqual([]);
+  });
+});

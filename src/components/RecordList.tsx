@@ -44,6 +44,8 @@ export function RecordList<Item extends { id: string }>({
         ListHeaderComponentStyle={styles.header}
         // When enabled, a new first record lands above the viewport.
         maintainVisibleContentPosition={{ disabled: true }}
+        // The plain grid keeps a row's old height after a removal, and its cells then overlap.
+        masonry={columnCount > 1}
         numColumns={columnCount}
         ref={listRef}
         renderItem={({ item, index }) => (
@@ -55,7 +57,7 @@ export function RecordList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1, padding: CELL_PADDING },
+  cell: { padding: CELL_PADDING },
   content: { paddingBottom: BOTTOM_PADDING, paddingHorizontal: spacing.screen - CELL_PADDING },
   frame: { alignSelf: 'center', flex: 1, width: '100%' },
   header: { paddingHorizontal: CELL_PADDING },

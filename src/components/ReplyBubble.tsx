@@ -72,7 +72,7 @@ export function ReplyBubble({
 }
 
 const styles = StyleSheet.create({
-  bubble: { flexGrow: 1, paddingBottom: 6, paddingHorizontal: spacing.lg },
+  bubble: { paddingBottom: 6, paddingHorizontal: spacing.lg },
   buttons: {
     alignItems: 'center',
     flexDirection: 'row',
@@ -91,6 +91,6 @@ const styles = StyleSheet.create({
   detailsStacked: { marginVertical: spacing.sm },
   footer: { alignItems: 'center', flexDirection: 'row' },
   footerStacked: { paddingBottom: spacing.xs },
-  text: { flexGrow: 1, minHeight: 48, paddingBottom: 2, paddingTop: 14 },
+  text: { minHeight: 48, paddingBottom: 2, paddingTop: 14 },
   textPressed: { opacity: 0.7 },
 });

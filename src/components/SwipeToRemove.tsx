@@ -57,8 +57,8 @@ export function SwipeToRemove({ recordId, onRemove, children }: SwipeToRemovePro
 
   return (
     <Swipeable
-      childrenContainerStyle={[styles.fill, { direction }]}
-      containerStyle={[styles.fill, { direction: processDirection }]}
+      childrenContainerStyle={{ direction }}
+      containerStyle={{ direction: processDirection }}
       onSwipeableOpen={handleOpen}
       overshootLeft={false}
       overshootRight={false}
@@ -87,5 +87,4 @@ const styles = StyleSheet.create({
     top: 0,
     width: ACTION_WIDTH + 2 * radius.bubble,
   },
-  fill: { flexGrow: 1 },
 });
