@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { loadCatalog, type Catalog } from '../src/catalog';
+import { findCategory, loadCatalog, type Catalog } from '../src/catalog';
 import { readContent, requireLocale } from '../scripts/readContent';
 import type { Messages } from '../src/i18n';
 import type { CategoryId, LocaleContent, Situation } from '../src/types';
@@ -84,9 +84,7 @@ export class AppDriver {
   }
 
   async openCategory(categoryId: CategoryId): Promise<void> {
-    await this.getButton(
-      this.catalog.categories.find(({ id }) => id === categoryId)?.title ?? categoryId
-    ).click();
+    await this.getButton(findCategory(this.catalog, categoryId)?.title ?? categoryId).click();
   }
 
   async pickSituation(key: string): Promise<void> {

@@ -2,6 +2,7 @@ import { getBaseLanguage } from '../i18n';
 import { buildSearchIndex, type SearchIndex } from '../search';
 import type {
   Category,
+  CategoryId,
   Locale,
   LocaleCode,
   LocaleContent,
@@ -69,6 +70,13 @@ export async function loadCatalog(
   if (base) return createCatalog(fallbackLocale, base);
   if (locale !== DEFAULT_LOCALE) return loadCatalog(DEFAULT_LOCALE, loadLocaleContent);
   throw new Error(`content/${code}.json is missing or malformed, and it has no fallback`);
+}
+
+export function findCategory(
+  catalog: Catalog,
+  categoryId: CategoryId
+): CatalogCategory | undefined {
+  return catalog.categories.find(category => category.id === categoryId);
 }
 
 /** Returns the replies of `situationId`, or the general replies when it is null. */

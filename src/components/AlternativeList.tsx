@@ -6,7 +6,7 @@ import type { SituationMatch } from '../search';
 import { useAppStore, useTranslate } from '../state';
 import { SituationList } from './SituationList';
 
-/** "Also try": chips on a phone, and a list where there is a second column or the text is large. */
+/** "Also try": chips on a phone, and a list in a wide window or at large text. */
 export function AlternativeList({ match }: { match: SituationMatch }): ReactNode {
   const { isWide, isNarrow } = useWindowClass();
   const translate = useTranslate();

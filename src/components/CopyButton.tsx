@@ -15,10 +15,10 @@ import { useAppStore, useTranslate } from '../state';
 interface CopyButtonProps {
   text: string;
   /** The one-based index that distinguishes this button for a screen reader. */
-  number: number;
+  replyNumber: number;
 }
 
-export function CopyButton({ text, number }: CopyButtonProps): ReactNode {
+export function CopyButton({ text, replyNumber }: CopyButtonProps): ReactNode {
   const { colors } = useTheme();
   const { isCompact, isNarrow } = useWindowClass();
   // On a small phone the icon's width is needed for the playful hint.
@@ -27,7 +27,7 @@ export function CopyButton({ text, number }: CopyButtonProps): ReactNode {
   const copyText = useAppStore(state => state.copyText);
   return (
     <TouchTarget
-      label={translate('reply.copyLabel', { number })}
+      label={translate('reply.copyLabel', { number: replyNumber })}
       onPress={() => copyText(text)}
       style={styles.target}
     >

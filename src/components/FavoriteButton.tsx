@@ -17,10 +17,10 @@ const PEAK_SCALE = 1.3;
 interface FavoriteButtonProps {
   reply: ReplySnapshot;
   /** The one-based index that distinguishes this button for a screen reader. */
-  number: number;
+  replyNumber: number;
 }
 
-export function FavoriteButton({ reply, number }: FavoriteButtonProps): ReactNode {
+export function FavoriteButton({ reply, replyNumber }: FavoriteButtonProps): ReactNode {
   const translate = useTranslate();
   const isSaved = useAppStore(state => findFavorite(state.favorites, reply) !== undefined);
   const toggleFavorite = useAppStore(state => state.toggleFavorite);
@@ -41,7 +41,7 @@ export function FavoriteButton({ reply, number }: FavoriteButtonProps): ReactNod
   return (
     <TouchTarget
       aria-checked={isSaved}
-      label={translate('reply.favoriteLabel', { number })}
+      label={translate('reply.favoriteLabel', { number: replyNumber })}
       onPress={handlePress}
       role="checkbox"
       style={styles.button}

@@ -13,7 +13,7 @@ import { useDayLabel } from './useDayLabel';
 interface FavoriteRowProps {
   favorite: Favorite;
   /** The one-based index within the list. */
-  number: number;
+  replyNumber: number;
 }
 
 function FavoriteHeader({ favorite }: { favorite: Favorite }): ReactNode {
@@ -42,7 +42,7 @@ function FavoriteHeader({ favorite }: { favorite: Favorite }): ReactNode {
 
 export const FavoriteRow = memo(function FavoriteRow({
   favorite,
-  number,
+  replyNumber,
 }: FavoriteRowProps): ReactNode {
   const translate = useTranslate();
   const removeFavorite = useAppStore(state => state.removeFavorite);
@@ -56,11 +56,11 @@ export const FavoriteRow = memo(function FavoriteRow({
           <>
             <IconButton
               icon="delete"
-              label={translate('favorites.removeLabel', { number })}
+              label={translate('favorites.removeLabel', { number: replyNumber })}
               onPress={handleRemove}
               size={20}
             />
-            <CopyButton number={number} text={favorite.textSnapshot} />
+            <CopyButton replyNumber={replyNumber} text={favorite.textSnapshot} />
           </>
         }
         details={

@@ -1,7 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import PickerSelect from 'react-native-picker-select';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   radius,
@@ -9,6 +8,7 @@ import {
   StrokeIcon,
   ThemedText,
   TRANSPARENT,
+  useHorizontalInset,
   useTheme,
   useWindowClass,
   type IconName,
@@ -42,8 +42,7 @@ export function LocalePicker({
   const wasDonePressed = useRef(false);
   const shown = draft ?? selected;
   // In landscape, the wheel's Done button would otherwise sit under the display cutout.
-  const insets = useSafeAreaInsets();
-  const toolbarStyle = { paddingHorizontal: spacing.md + Math.max(insets.left, insets.right) };
+  const toolbarStyle = { paddingHorizontal: spacing.md + useHorizontalInset() };
 
   async function commitOption(option: Locale): Promise<void> {
     if (option !== selected) await onSelect(option);

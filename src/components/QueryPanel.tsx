@@ -8,6 +8,7 @@ import {
   StrokeIcon,
   Surface,
   ThemedText,
+  TOUCH_TARGET,
   useWindowClass,
 } from '../design';
 import { matchSituation, MAX_QUERY_LENGTH, type SituationMatch } from '../search';
@@ -98,7 +99,7 @@ export function QueryPanel({ onDraw, onSelectSuggestion, children }: QueryPanelP
 const styles = StyleSheet.create({
   controls: { gap: spacing.md },
   controlsInRow: { alignItems: 'center', flexDirection: 'row' },
-  drawInRow: { flex: 1, minHeight: 48 },
+  drawInRow: { flex: 1, minHeight: TOUCH_TARGET },
   hidden: { display: 'none' },
   noSuggestions: {
     alignItems: 'center',

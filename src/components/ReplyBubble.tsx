@@ -6,6 +6,7 @@ import {
   spacing,
   Surface,
   ThemedText,
+  TOUCH_TARGET,
   useWindowClass,
   type ColorName,
 } from '../design';
@@ -91,6 +92,6 @@ const styles = StyleSheet.create({
   detailsStacked: { marginVertical: spacing.sm },
   footer: { alignItems: 'center', flexDirection: 'row' },
   footerStacked: { paddingBottom: spacing.xs },
-  text: { minHeight: 48, paddingBottom: 2, paddingTop: 14 },
+  text: { minHeight: TOUCH_TARGET, paddingBottom: 2, paddingTop: 14 },
   textPressed: { opacity: 0.7 },
 });

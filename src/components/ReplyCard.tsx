@@ -14,11 +14,11 @@ const MIN_HINT_WIDTH = 76;
 interface ReplyCardProps {
   reply: ReplySnapshot;
   /** The one-based index within the draw. */
-  number: number;
+  replyNumber: number;
   color?: ColorName;
 }
 
-export function ReplyCard({ reply, number, color }: ReplyCardProps): ReactNode {
+export function ReplyCard({ reply, replyNumber, color }: ReplyCardProps): ReactNode {
   const { isNarrow } = useWindowClass();
   const translate = useTranslate();
   const isPlayful = reply.tone === 'playful';
@@ -26,8 +26,8 @@ export function ReplyCard({ reply, number, color }: ReplyCardProps): ReactNode {
     <ReplyBubble
       buttons={
         <>
-          <FavoriteButton number={number} reply={reply} />
-          <CopyButton number={number} text={reply.text} />
+          <FavoriteButton replyNumber={replyNumber} reply={reply} />
+          <CopyButton replyNumber={replyNumber} text={reply.text} />
         </>
       }
       color={color}

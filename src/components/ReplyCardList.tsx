@@ -15,7 +15,7 @@ interface ReplyCardListProps {
 export function ReplyCardList({ draw, color }: ReplyCardListProps): ReactNode {
   return listDrawReplies(draw).map((reply, index) => (
     <Animated.View entering={createEntrance(index)} key={`${draw.id}/${reply.replyId}`}>
-      <ReplyCard color={color} number={index + 1} reply={reply} />
+      <ReplyCard color={color} replyNumber={index + 1} reply={reply} />
     </Animated.View>
   ));
 }

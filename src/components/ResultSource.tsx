@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { findCategory } from '../catalog';
 import { StrokeIcon, ThemedText } from '../design';
 import { selectCatalog, useAppStore, useTranslate, type DrawResult } from '../state';
 import { CATEGORY_COLORS } from './categoryColors';
@@ -7,9 +8,8 @@ import { CATEGORY_COLORS } from './categoryColors';
 /** Says where a draw came from: its category, or else the query that matched nothing. */
 export function ResultSource({ result: { draw, match } }: { result: DrawResult }): ReactNode {
   const translate = useTranslate();
-  const category = useAppStore(selectCatalog).categories.find(
-    ({ id }) => id === match.situation?.categoryId
-  );
+  const catalog = useAppStore(selectCatalog);
+  const category = match.situation && findCategory(catalog, match.situation.categoryId);
 
   if (category) {
     const color = CATEGORY_COLORS[category.id];

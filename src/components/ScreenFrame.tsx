@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTheme } from '../design';
+import { useHorizontalInset, useTheme } from '../design';
 import { ToastHost } from './ToastHost';
 
 interface ScreenFrameProps {
@@ -22,8 +22,7 @@ function FocusedToast(): ReactNode {
 export function ScreenFrame({ header, footer, children }: ScreenFrameProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  // Insets are physical while padding follows the layout direction, so both sides take the larger.
-  const paddingHorizontal = Math.max(insets.left, insets.right);
+  const paddingHorizontal = useHorizontalInset();
   return (
     // Android draws edge to edge and does not resize the window for the keyboard.
     <KeyboardAvoidingView

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { findCategory } from '../catalog';
 import { RowGroup, spacing, StatusBadge, StrokeIcon, ThemedText, TouchTarget } from '../design';
 import { selectCatalog, useAppStore, useTranslate } from '../state';
 import type { Situation } from '../types';
@@ -46,15 +47,13 @@ export function SituationList({
   onSelectSituation,
   showsCategory = false,
 }: SituationListProps): ReactNode {
-  const { categories } = useAppStore(selectCatalog);
+  const catalog = useAppStore(selectCatalog);
   return (
     <RowGroup aria-label={label} role="group">
       {situations.map(situation => (
         <SituationRow
           categoryTitle={
-            showsCategory
-              ? categories.find(({ id }) => id === situation.categoryId)?.title
-              : undefined
+            showsCategory ? findCategory(catalog, situation.categoryId)?.title : undefined
           }
           key={situation.id}
           onPress={() => onSelectSituation(situation)}

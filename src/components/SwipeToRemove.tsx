@@ -28,7 +28,7 @@ function RemoveAction({
   const visibilityStyle = useAnimatedStyle(() => ({ opacity: progress.get() > 0.01 ? 1 : 0 }));
   return (
     <Animated.View aria-hidden style={[styles.action, visibilityStyle]}>
-      <View style={[styles.actionGround, { backgroundColor: colors.danger, [side]: 0 }]} />
+      <View style={[styles.actionBackground, { backgroundColor: colors.danger, [side]: 0 }]} />
       <StrokeIcon color="onAccent" name="delete" />
       <ThemedText color="onAccent" isCentered maxFontSizeMultiplier={1.2} variant="badge">
         {translate('favorites.remove')}
@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     width: ACTION_WIDTH,
   },
   // Wider than the action, so that it continues behind the row's rounded corners.
-  actionGround: {
+  actionBackground: {
     borderRadius: radius.bubble,
     bottom: 0,
     position: 'absolute',

@@ -27,5 +27,6 @@ export {
   type ColorName,
 } from './tokens';
 export { TouchTarget } from './TouchTarget';
+export { useHorizontalInset } from './useHorizontalInset';
 export { useTheme } from './useTheme';
 export { useWindowClass } from './useWindowClass';

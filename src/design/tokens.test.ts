@@ -12,8 +12,8 @@ const TEXT_COLORS = [
   'dating',
 ];
 const COLOR_PAIRS = [
-  ...['background', 'surface', 'surfaceMuted'].flatMap(ground =>
-    TEXT_COLORS.map(text => [text, ground])
+  ...['background', 'surface', 'surfaceMuted'].flatMap(background =>
+    TEXT_COLORS.map(text => [text, background])
   ),
   ['text', 'surfaceSelected'],
   ['onAccent', 'accent'],

@@ -44,7 +44,7 @@ export const LIGHT_COLORS: Colors = {
 
 export const TRANSPARENT = 'transparent';
 
-/** Returns a six-digit hex `color` at 13% opacity, the ground of badges and icon tiles. */
+/** Returns a six-digit hex `color` at 13% opacity, the background of badges and icon tiles. */
 export function getTint(color: string): string {
   return `${color}21`;
 }

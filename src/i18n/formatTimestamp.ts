@@ -24,9 +24,9 @@ export function formatTime(timestamp: string, localeCode: string): string {
 
 /** Avoids `toRelativeCalendar`, which is English-only without `Intl.RelativeTimeFormat`. */
 export function formatDay(timestamp: string, { localeCode, translate, today }: DayContext): string {
+  if (isSameDay(timestamp, today)) return translate('common.today');
   const date = parseTimestamp(timestamp, localeCode);
   const now = parseTimestamp(today, localeCode);
-  if (date.toISODate() === now.toISODate()) return translate('common.today');
   if (date.toISODate() === now.minus({ days: 1 }).toISODate()) return translate('common.yesterday');
   return date.toLocaleString({
     day: 'numeric',

@@ -8,6 +8,7 @@ import {
   StrokeIcon,
   ThemedText,
   TouchTarget,
+  useHorizontalInset,
   useTheme,
   useWindowClass,
 } from '../design';
@@ -27,6 +28,7 @@ const MAX_LABEL_FONT_SCALE = 1.3;
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { colors } = useTheme();
   const { isWide, isShort } = useWindowClass();
+  const paddingHorizontal = useHorizontalInset();
   const translate = useTranslate();
 
   return (
@@ -37,7 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           backgroundColor: colors.surface,
           borderTopColor: colors.border,
           paddingBottom: insets.bottom,
-          paddingHorizontal: Math.max(insets.left, insets.right),
+          paddingHorizontal,
         },
       ]}
     >

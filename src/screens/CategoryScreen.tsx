@@ -2,6 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { findCategory } from '../catalog';
 import {
   CATEGORY_COLORS,
   ScreenFrame,
@@ -21,9 +22,7 @@ export function CategoryScreen({
   const translate = useTranslate();
   const { goBack, openResults, openSettings } = useScreenNavigation();
   const drawForSituation = useAppStore(state => state.drawForSituation);
-  const category = useAppStore(selectCatalog).categories.find(
-    ({ id }) => id === route.params.categoryId
-  );
+  const category = findCategory(useAppStore(selectCatalog), route.params.categoryId);
   // A language change can hide the category just before it removes this screen.
   if (!category) return null;
 

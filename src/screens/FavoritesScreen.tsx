@@ -53,7 +53,9 @@ function FavoriteList(): ReactNode {
         <FavoriteFilters filter={filter} languages={languages} onChangeFilter={setFilter} />
       }
       records={visibleFavorites}
-      renderRecord={(favorite, index) => <FavoriteRow favorite={favorite} number={index + 1} />}
+      renderRecord={(favorite, index) => (
+        <FavoriteRow favorite={favorite} replyNumber={index + 1} />
+      )}
     />
   );
 }

@@ -41,7 +41,9 @@ export function buildTermIndex(content: LocaleContent, rules: LanguageRules): Te
   insertTerms(content.sensitiveExceptions).forEach((node, index) => {
     if (node.values.some(kind => kind !== 'exception')) {
       homographs.push(content.sensitiveExceptions[index]!);
-    } else node.values.push('exception');
+    } else {
+      node.values.push('exception');
+    }
   });
   return { trie, homographs };
 }
@@ -76,8 +78,8 @@ export function detectSensitivity(
   rules: LanguageRules
 ): Sensitivity {
   const text = homographs.reduce(
-    (remaining, homograph) => remaining.toLowerCase().normalize().replaceAll(homograph, ' '),
-    query
+    (remaining, homograph) => remaining.replaceAll(homograph, ' '),
+    query.toLowerCase().normalize()
   );
   const spans = findTermSpans(trie, splitUnits(normalizeText(text, rules), rules), rules);
   const exceptions = spans.filter(span => span.kind === 'exception');

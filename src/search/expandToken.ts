@@ -49,9 +49,12 @@ export function findTypoCorrections(index: SearchIndex, token: string): string[]
   const spelling = index.rules.spellWord?.(token) ?? token;
   if (spelling.length < MIN_TYPO_LENGTH) return [];
   const words = [...index.vocabularyTree.fuzzyGet(spelling, 1).values()].map(([word]) => word);
-  for (let at = 1; at < token.length; at++) {
+  for (let position = 1; position < token.length; position++) {
     const transposed =
-      token.slice(0, at - 1) + token.charAt(at) + token.charAt(at - 1) + token.slice(at + 1);
+      token.slice(0, position - 1) +
+      token.charAt(position) +
+      token.charAt(position - 1) +
+      token.slice(position + 1);
     if (index.vocabulary.has(transposed)) words.push(transposed);
   }
   return words;

@@ -26,7 +26,7 @@ test('toggling a heart re-renders that heart and no card', async () => {
   jest.clearAllMocks();
   await press('checkbox', 'Favourite reply 2');
 
-  expect(renderHeart.mock.calls.map(([props]) => props.number)).toEqual([2]);
+  expect(renderHeart.mock.calls.map(([props]) => props.replyNumber)).toEqual([2]);
   expect(renderCard).not.toHaveBeenCalled();
 });
 
